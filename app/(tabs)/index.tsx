@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react'
+import { FunctionTiles } from '@/src/components/home/FunctionTiles'
+import { Screen } from '@/src/components/ui/Screen'
+
+export default function HomeScreen(): ReactNode {
+  return (
+    <Screen title="Postal Tracking">
+      <FunctionTiles />
+    </Screen>
+  )
+}

@@ -1,0 +1,39 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import { Stack } from 'expo-router'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState, type ReactNode } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useReducedMotion } from 'react-native-reanimated'
+import { createQueryClient } from '@/src/hooks/queryClient'
+import { AppearanceProvider, useColors, useScheme } from '@/src/theme/theme'
+import { fontAssets } from '@/src/theme/typography'
+
+export { CrashNotice as ErrorBoundary } from '@/src/components/shell/CrashNotice'
+
+void preventAutoHideAsync()
+
+function Screens(): ReactNode {
+  const contentStyle = { backgroundColor: useColors().ground }
+  const animation = useReducedMotion() ? 'none' : 'default'
+  useEffect(() => hide(), [])
+  return (
+    <>
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false, contentStyle, animation }} />
+    </>
+  )
+}
+
+export default function AppLayout(): ReactNode {
+  const [queryClient] = useState(createQueryClient)
+  const [fontsReady, fontError] = useFonts(fontAssets)
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <AppearanceProvider>{(fontsReady || fontError) && <Screens />}</AppearanceProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  )
+}

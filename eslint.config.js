@@ -1,0 +1,69 @@
+const expo = require('eslint-config-expo/flat')
+const { defineConfig } = require('eslint/config')
+
+const tests = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**']
+
+// Metro keeps all that is imported, and these package roots pull in megabytes.
+const heavyRoots = [
+  'lucide-react-native',
+  'date-fns',
+  '@expo-google-fonts/nunito',
+  '@expo-google-fonts/fredoka',
+].map((name) => ({ name, allowTypeImports: true, message: 'Import the one file that you need.' }))
+
+const forbid = (target, from, except) => ({ target, from, except, message: 'Imports run one way.' })
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'coverage', 'test-results'] },
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            forbid(['./app', './src'], ['./server', './scripts', './bench', './e2e', './src/testing']),
+            forbid('./src', './app'),
+            forbid(['./app', './src/components'], ['./src/api', './src/storage']),
+            forbid('./src/hooks', './src/components'),
+            forbid('./src/theme', './src', ['./theme', './storage', './lib']),
+            forbid('./src/api', './src', ['./api', './lib']),
+            forbid('./src/storage', './src', ['./storage', './lib']),
+            forbid('./src/lib', './src', ['./lib']),
+            forbid('./server', './src', ['./lib']),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': ['error', { paths: heavyRoots }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+        { object: 'Alert', message: 'It does nothing on web. Use Sheet.' },
+      ],
+    },
+  },
+  {
+    files: ['src/lib/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: heavyRoots,
+          patterns: [{ group: ['react', 'react-*', 'expo', 'expo-*', 'node:*'], message: 'lib is pure.' }],
+        },
+      ],
+    },
+  },
+])

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/src/theme/metrics'
+import { Text } from './Text'
+
+interface Props {
+  label: string
+  /** A quieter line under the label. */
+  detail?: string
+  /** Sits at the right, or below when there is no room. */
+  value?: string
+  /** Full-width content under the row. */
+  children?: ReactNode
+}
+
+/** One line of a RowGroup. */
+export function Row({ label, detail, value, children }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.line}>
+        <View style={styles.words}>
+          <Text>{label}</Text>
+          {detail ? (
+            <Text variant="caption" ink="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="strong" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md, gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  value: { flexShrink: 1 },
+})

@@ -1,0 +1,104 @@
+import { router, useFocusEffect, type Href } from 'expo-router'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import { useCallback, type ReactNode, type Ref } from 'react'
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { column, space } from '@/src/theme/metrics'
+import { themedStyles } from '@/src/theme/theme'
+import { cappedFont } from '@/src/theme/typography'
+import { GlyphButton } from './Button'
+import { Heading } from './Text'
+
+interface FrameProps {
+  title: string
+  /** Shows a Back button. After a deep link, with no screen behind, it leads here. */
+  backTo?: Href
+  /** Sits at the right of the title. */
+  action?: ReactNode
+  children: ReactNode
+}
+
+const MOST_TITLE_SCALE = 1.3
+
+/** A title bar over content that scrolls by itself, such as a virtualised list. */
+export function ScreenFrame({ title, backTo, action, children }: FrameProps): ReactNode {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = title
+    }, [title]),
+  )
+
+  // A screen without Back is a tab, and the tab bar keeps clear of the home bar.
+  const clearance = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: backTo ? insets.bottom : 0,
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View role="main" style={[styles.fill, clearance]}>
+        <View style={styles.bar}>
+          <View style={[styles.barContent, backTo ? styles.barWithBack : null]}>
+            {backTo && (
+              <GlyphButton
+                label="Back"
+                icon={ArrowLeft}
+                onPress={() => (router.canGoBack() ? router.back() : router.replace(backTo))}
+              />
+            )}
+            <Heading level={1} variant="title" maxFontSizeMultiplier={MOST_TITLE_SCALE} style={styles.title}>
+              {title}
+            </Heading>
+            {action}
+          </View>
+        </View>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+interface Props extends FrameProps {
+  /** Turns on pull to refresh. */
+  refresh?: { refreshing: boolean; onRefresh: () => void }
+  scrollRef?: Ref<ScrollView>
+}
+
+/** A title bar over one scrolling column that stays clear of the keyboard. */
+export function Screen({ refresh, scrollRef, children, ...frame }: Props): ReactNode {
+  const styles = useStyles()
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refresh && <RefreshControl {...refresh} />}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  barContent: {
+    ...column,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  barWithBack: { paddingLeft: space.xs },
+  title: { flex: 1, ...cappedFont('title', MOST_TITLE_SCALE) },
+  content: { ...column, padding: space.lg, paddingBottom: 40, gap: space.lg },
+}))

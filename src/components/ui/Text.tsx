@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { Text as NativeText, type TextProps } from 'react-native'
+import type { Tone } from '@/src/theme/colors'
+import { themedStyles } from '@/src/theme/theme'
+import { typography, type TextVariant } from '@/src/theme/typography'
+
+export type Ink = Tone | 'text' | 'inverse'
+
+interface Props extends TextProps {
+  variant?: TextVariant
+  ink?: Ink
+}
+
+export function Text({ variant = 'body', ink = 'text', style, ...rest }: Props): ReactNode {
+  return <NativeText {...rest} style={[typography[variant], useInks()[ink], style]} />
+}
+
+/** A heading for screen readers too. Level 1 is the screen's title. */
+export function Heading({
+  level = 2,
+  variant = 'heading',
+  ...rest
+}: Props & { level?: 1 | 2 | 3 }): ReactNode {
+  return <Text role="heading" aria-level={level} variant={variant} {...rest} />
+}
+
+const useInks = themedStyles((colors) => ({
+  text: { color: colors.text },
+  inverse: { color: colors.inverse },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  success: { color: colors.success },
+  danger: { color: colors.danger },
+  warning: { color: colors.warning },
+  violet: { color: colors.violet },
+  teal: { color: colors.teal },
+}))
