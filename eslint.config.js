@@ -1,7 +1,7 @@
 const expo = require('eslint-config-expo/flat')
 const { defineConfig } = require('eslint/config')
 
-const tests = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**']
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**']
 
 // Metro keeps all that is imported, and these package roots pull in megabytes.
 const heavyRoots = [

@@ -1,0 +1,1 @@
+export const DEFAULT_BACKEND_PORT = 8787

@@ -1,0 +1,112 @@
+import fc from 'fast-check'
+import { eventAt, historyOf } from '@/src/testing/items'
+import { readHistory, tidyEvents } from './history'
+
+const TEXTS = {
+  'Awaiting pickup': 'Pickup Request Raised; Pickup Assigned',
+  Cancelled: 'Item Pickup Cancelled',
+  Booked: 'Item Booked; Item Pickedup; Item inducted',
+  'In transit':
+    'Item Bagged; Item Bagged for Delhi NSH; Bag Close; Item Dispatched; Bag Dispatch; Bag Despatched to Pune NSH; ' +
+    'Bag Received; Bag Received for Forwarding; Bag Opened; Item Received; Item received at Destination; ' +
+    'Receive item at office of exchange (Inb); Receive item at delivery office (Inb); Item Invoiced to BO; ' +
+    'Item Redirected; Missent - Redirected to Pune NSH',
+  'Out for delivery': 'Taken out for delivery; Item Invoiced',
+  'On hold': 'Item Kept on Hold; Item Onhold; Kept in Deposit; Unclaimed',
+  'Delivery attempted': 'Not Delivered; Item not Delivered; Item delivery attempted Door Locked',
+  Returning: 'Item Returned to Sender; Item Returned',
+  Returned: 'Item Delivered(Sender); Item Delivered (Sender)',
+  Delivered:
+    'Item Delivered(Addressee); Item Delivered to A NAME; Item delivered [To: A NAME ]; Item Delivery Confirmed; ' +
+    'Deliver item (Inb); Item Delivered',
+}
+const cases = Object.entries(TEXTS).flatMap(([status, texts]) =>
+  texts.split('; ').map((text) => [text, status]),
+)
+const statusOf = (...texts) => readHistory(historyOf(...texts)).status
+
+test.each(cases)('"%s" means %s in any case and spacing', (text, status) => {
+  for (const spelling of [text, ` ${text.toUpperCase().replaceAll(' ', '  ')} `]) {
+    const { setBy, ...history } = readHistory(historyOf('Pickup Assigned', spelling))
+    expect([history.status, setBy.eventText]).toEqual([status, spelling])
+  }
+})
+
+test.each(TEXTS.Delivered.split('; '))(
+  'after a return has begun, "%s" is a return unless it names the addressee',
+  (text) => {
+    expect(statusOf('Item Returned to Sender', 'Item Received', text)).toBe(
+      text.includes('Addressee') ? 'Delivered' : 'Returned',
+    )
+  },
+)
+
+test.each([
+  [['Item Delivered(Addressee)', 'Item Received'], 'Delivered'],
+  [['Item Delivered', 'Item Kept on Hold', 'Item Invoiced'], 'Delivered'],
+  [['Item Returned to Sender', 'Item Delivered(Sender)'], 'Returned'],
+  [['Item Returned', 'Item Dispatched', 'Taken out for delivery'], 'Returning'],
+  [['Item Delivered', 'Item Returned to Sender'], 'Returning'],
+  [['Item Delivered(Sender)', 'Item Delivery Confirmed', 'Bag Close'], 'Returned'],
+  [['Item Returned', 'Item Delivered(Addressee)', 'Item Delivery Confirmed'], 'Delivered'],
+  [['Item Dispatched', 'Item inducted'], 'In transit'],
+  [['Item Kept on Hold', 'Item Invoiced'], 'Out for delivery'],
+  [['Taken out for delivery', 'Undelivered articles counted'], 'Out for delivery'],
+  [['A text never seen before'], 'Booked'],
+])('%j is %s', (texts, status) => expect(statusOf(...texts)).toBe(status))
+
+test('a delivery is set by its first event, not by later scans', () => {
+  const { setBy } = readHistory(
+    historyOf('Item Delivered(Addressee)', 'Item Delivery Confirmed', 'Item Received'),
+  )
+  expect(setBy.eventText).toBe('Item Delivered(Addressee)')
+})
+
+test('events in one second are both kept, in the order of a journey', () => {
+  const pair = [eventAt(0, 'Bag Opened'), eventAt(0, 'Item Received')]
+  expect(tidyEvents(pair)).toEqual([pair[1], pair[0]])
+  expect(tidyEvents([pair[1], pair[0]])).toEqual([pair[1], pair[0]])
+})
+
+test('of repeats, the one with a remark is kept', () => {
+  const remarked = eventAt(0, 'Item Kept on Hold — Door locked')
+  expect(tidyEvents([eventAt(0, 'ITEM KEPT ON HOLD'), remarked])).toEqual([remarked])
+})
+
+const anyEvents = fc.array(
+  fc
+    .tuple(
+      fc.nat(4),
+      fc.constantFrom('New text', 'new  TEXT', ...cases.map(([text]) => text)),
+      fc.constantFrom('A', 'B', ''),
+    )
+    .map((parts) => eventAt(...parts)),
+  { maxLength: 20 },
+)
+
+test('any order and any repeats give one history, newest first', () => {
+  const withShuffle = anyEvents.chain((events) =>
+    fc.tuple(
+      fc.constant(events),
+      fc.shuffledSubarray([...events, ...events], { minLength: events.length * 2 }),
+    ),
+  )
+  fc.assert(
+    fc.property(withShuffle, ([events, shuffled]) => {
+      const tidy = tidyEvents(events)
+      expect(tidyEvents(shuffled)).toEqual(tidy)
+      const times = tidy.map(({ at }) => at)
+      expect(times).toEqual([...times].sort().reverse())
+      expect(new Set(times)).toEqual(new Set(events.map(({ at }) => at)))
+    }),
+  )
+})
+
+test('no scans after a return make it Delivered, unless one names the addressee', () => {
+  fc.assert(
+    fc.property(anyEvents, (events) => {
+      const later = events.filter(({ eventText }) => !eventText.includes('Addressee'))
+      expect(readHistory(tidyEvents([eventAt(-1, 'Item Returned'), ...later])).status).toMatch(/^Return/)
+    }),
+  )
+})
