@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { createQueryClient } from '@/src/hooks/queryClient'
+import { useConnectionWatch } from '@/src/hooks/useOnline'
 import { AppearanceProvider, useColors, useScheme } from '@/src/theme/theme'
 import { fontAssets } from '@/src/theme/typography'
 
@@ -29,6 +30,7 @@ function Screens(): ReactNode {
 export default function AppLayout(): ReactNode {
   const [queryClient] = useState(createQueryClient)
   const [fontsReady, fontError] = useFonts(fontAssets)
+  useConnectionWatch()
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>

@@ -2,6 +2,8 @@
 import '@date-fns/tz'
 import 'expo-router/testing-library'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { services } from '@/src/api/services'
+import { TrackingStandIn } from '@/src/api/trackingStandIn'
 import { network } from './network'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,5 +24,6 @@ jest.mock('expo-clipboard', () => ({
 beforeEach(async () => {
   jest.clearAllMocks()
   network.setOnline(true)
+  services.tracking = new TrackingStandIn()
   await AsyncStorage.clear()
 })

@@ -1,0 +1,130 @@
+import { expect, test } from '@playwright/test'
+import { IMITATION_CREDENTIALS, startImitation } from '@/server/imitation/imitation'
+import { startBackend } from './support/backend'
+import { button, saveAs, track } from './support/tracking'
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
+
+const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText())
+
+async function openSavedWithOneItem(page) {
+  await page.goto('/tracking/EE123456789IN')
+  await expect(page.getByTestId('status')).toHaveText('Delivered')
+  await saveAs(page, 'Rent docs')
+  await button(page, 'Back').click()
+  await expect(page).toHaveURL('/saved')
+}
+
+async function dragLeft(page, distance) {
+  const row = await page.getByTestId('saved-item').boundingBox()
+  const [x, y] = [row.x + row.width - 70, row.y + row.height / 2]
+  await page.mouse.move(x, y)
+  await page.mouse.down()
+  await page.mouse.move(x - distance, y, { steps: 12 })
+  await page.mouse.up()
+}
+
+test('check 5: "ee12345" is an invalid article number and no request is sent', async ({ page }) => {
+  const sent = []
+  page.on('request', (request) => request.url().includes('/track?') && sent.push(request.url()))
+  await page.goto('/tracking')
+  await track(page, 'ee12345')
+  await expect(page.getByRole('alert')).toHaveText('Invalid article number')
+  expect(sent).toEqual([])
+})
+
+test('check 6: EE123456789IN shows as Delivered, newest event first', async ({ page }) => {
+  await page.goto('/tracking')
+  await track(page, 'EE123456789IN')
+  await expect(page.getByTestId('status')).toHaveText('Delivered')
+  await expect(page.getByTestId('event')).toHaveText([
+    /^Item delivered10:15 am/,
+    /^Taken out for delivery8:31 am/,
+    /^Item Received9:26 pm/,
+    /^Item Dispatched6:40 pm/,
+    /^Item Booked11:02 am/,
+  ])
+})
+
+test('check 7: an item saved as "Rent docs" reopens offline under the "Last checked" banner', async ({
+  page,
+  context,
+}) => {
+  await openSavedWithOneItem(page)
+  await context.setOffline(true)
+  await page.getByTestId('saved-item').click()
+  await expect(page.getByTestId('status')).toHaveText('Delivered')
+  const banner = page.getByRole('status').filter({ hasText: /^Last checked .* IST/ })
+  await expect(banner).toBeVisible()
+  await context.setOffline(false)
+  await expect(banner).toBeHidden()
+})
+
+test('check 8: an item swiped away is gone after a restart', async ({ page }) => {
+  await openSavedWithOneItem(page)
+  await dragLeft(page, 200)
+  await expect(button(page, 'Undo')).toBeVisible()
+  await page.reload()
+  await expect(page.getByText('No saved items yet')).toBeVisible()
+})
+
+test('holding a row renames it, and the keyboard can delete and undo', async ({ page }) => {
+  await openSavedWithOneItem(page)
+  await page.getByTestId('saved-item').click({ delay: 800 })
+  await page.getByLabel('Label', { exact: true }).fill('<b>किराया</b>')
+  await page.keyboard.press('Enter')
+  await button(page, 'Rename or delete <b>किराया</b>').press('Enter')
+  await button(page, 'Delete').press('Enter')
+  await button(page, 'Undo').press('Enter')
+  await expect(page.getByTestId('saved-item')).toContainText('<b>किराया</b>')
+})
+
+test('a service that never answers ends in an error after 15 s', async ({ page }) => {
+  await page.clock.install()
+  await page.route('**/track?*', () => {})
+  await page.goto('/tracking')
+  const asked = page.waitForRequest('**/track?*')
+  await track(page, 'EE123456789IN')
+  await asked
+  await page.clock.fastForward(15_000)
+  await expect(page.getByText('You are offline, or the tracking service is not answering')).toBeVisible()
+})
+
+test('the whole job through the live adapter: paste an SMS, track, save, share, reopen offline', async ({
+  page,
+  context,
+}) => {
+  const imitation = await startImitation()
+  const backend = await startBackend({
+    INDIA_POST_BASE_URL: imitation.baseUrl,
+    INDIA_POST_USERNAME: IMITATION_CREDENTIALS.username,
+    INDIA_POST_PASSWORD: IMITATION_CREDENTIALS.password,
+  })
+  try {
+    await page.goto(`${backend.url}/tracking`)
+    await page.evaluate(() =>
+      navigator.clipboard.writeText(
+        'Item: EE123456785IN is out for delivery by A POSTMAN (BEAT_04) - IndiaPost',
+      ),
+    )
+    await button(page, 'Paste').click()
+    await expect(page.getByLabel('Article number')).toHaveValue('EE123456785IN')
+    await button(page, 'Track').click()
+    await saveAs(page, 'Books')
+    await button(page, 'Share').click()
+    await expect(page.getByText('Status copied')).toBeVisible()
+    expect(await clipboard(page)).toBe(
+      'Item EE123456785IN (Speed Post): Out for delivery at Jaipur GPO, 2 Jan 2027, 9:34 am IST',
+    )
+
+    await page.goto(`${backend.url}/saved`)
+    await expect(page.getByTestId('saved-item')).toBeVisible()
+    await context.setOffline(true)
+    await page.getByTestId('saved-item').click()
+    await expect(page.getByTestId('status')).toHaveText('Out for delivery')
+    expect(imitation.calls).toEqual({ login: 1, track: 1 })
+  } finally {
+    await backend.stop()
+    await imitation.close()
+  }
+})
