@@ -12,8 +12,9 @@ export const nameOf = (item: SavedItem): string => item.label ?? item.articleNum
 export const openItem = (item: SavedItem): void => router.navigate(`/tracking/${item.articleNumber}`)
 
 export function statusWords({ lastStatus, damaged, lastCheckedAt }: SavedItem): string {
+  if (lastStatus) return lastStatus
   if (damaged) return 'History could not be read'
-  return lastStatus ?? (lastCheckedAt ? 'No record yet' : 'Not checked yet')
+  return lastCheckedAt ? 'No record yet' : 'Not checked yet'
 }
 
 export function StatusBadges({ item }: { item: SavedItem }): ReactNode {

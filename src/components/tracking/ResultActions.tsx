@@ -23,7 +23,9 @@ export function ResultActions({ item, canSave, refreshing, onRefresh }: Props): 
 
   function share(text: string): void {
     // Some browsers have no share sheet. They also reject when the user closes it, which is no fault.
-    Share.share({ message: text }).catch((error: Error) => error.name !== 'AbortError' && copy(text))
+    Share.share({ message: text }).catch((error: Error) =>
+      error.name === 'AbortError' ? undefined : copy(text),
+    )
   }
 
   return (

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { findArticleNumbers, hasWrongCheckDigit, isArticleNumber } from './articleNumber'
 import { detectItemType, ITEM_TYPES } from './itemTypes'
 

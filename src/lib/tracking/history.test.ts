@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { eventAt, historyOf } from '@/src/testing/items'
 import { readHistory, tidyEvents } from './history'
 

@@ -18,7 +18,7 @@ export const savedItemSchema = v.object({
   lastCheckedAt: v.optional(instantSchema),
   label: v.optional(v.string()),
   savedAt: instantSchema,
-  /** True when the stored history could not be read, until a refresh brings it back. */
+  /** True when the stored history could not be read. A refresh brings it back. */
   damaged: v.optional(v.boolean()),
 })
 
@@ -81,7 +81,6 @@ export function withLookup<Item extends TrackedItem>(held: Item, lookup: Lookup)
     ...held,
     itemType: held.typeChosen ? held.itemType : record.itemType,
     sample,
-    damaged: undefined,
     lastStatus: sourceHasAll ? record.status : readHistory(events).status,
     lastCheckedAt: checkedAt,
     bookedAt: record.bookedAt || held.bookedAt,
