@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { createQueryClient } from '@/src/hooks/queryClient'
 import { useConnectionWatch } from '@/src/hooks/useOnline'
+import { usePreloadOffices } from '@/src/hooks/useOfficeDirectory'
 import { AppearanceProvider, useColors, useScheme } from '@/src/theme/theme'
 import { fontAssets } from '@/src/theme/typography'
 
@@ -19,6 +20,7 @@ function Screens(): ReactNode {
   const contentStyle = { backgroundColor: useColors().ground }
   const animation = useReducedMotion() ? 'none' : 'default'
   useEffect(() => hide(), [])
+  usePreloadOffices()
   return (
     <>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
