@@ -16,6 +16,7 @@ export const typography = StyleSheet.create({
   title: face('Fredoka_600SemiBold', 22, 28),
   heading: face('Fredoka_600SemiBold', 18, 24),
   figure: face('Nunito_800ExtraBold', 26, 34),
+  lead: face('Nunito_800ExtraBold', 19, 26),
   input: face('Nunito_600SemiBold', 17, 24),
   strong: face('Nunito_800ExtraBold', 15, 21),
   body: face('Nunito_600SemiBold', 15, 21),

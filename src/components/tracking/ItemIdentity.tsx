@@ -17,14 +17,14 @@ export function ItemIdentity({ item }: { item: TrackedItem }): ReactNode {
   const { outcome, copy } = useCopy()
   return (
     <View>
-      {item.label ? <Text variant="figure">{item.label}</Text> : null}
+      {item.label ? <Text variant="lead">{item.label}</Text> : null}
       <Touchable
         aria-label={`Copy ${item.articleNumber}`}
         onPress={() => copy(item.articleNumber)}
         style={styles.line}
       >
         <View style={styles.words}>
-          <Text variant="heading">{item.articleNumber}</Text>
+          <Text variant={item.label ? 'strong' : 'lead'}>{item.articleNumber}</Text>
           <Text ink="muted">{ITEM_TYPE_NAMES[item.itemType]}</Text>
         </View>
         {outcome === 'copied' ? <Glyph icon={Check} ink="success" /> : <Glyph icon={Copy} ink="accent" />}

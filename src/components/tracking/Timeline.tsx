@@ -4,6 +4,7 @@ import { Card } from '@/src/components/ui/Card'
 import { Section } from '@/src/components/ui/Section'
 import { Heading, Text } from '@/src/components/ui/Text'
 import { formatInIndia } from '@/src/lib/text/indianTime'
+import { REMARK_MARK } from '@/src/lib/tracking/eventText'
 import type { TrackingEvent } from '@/src/lib/tracking/record'
 import { space } from '@/src/theme/metrics'
 import { themedStyles } from '@/src/theme/theme'
@@ -22,6 +23,21 @@ function whenAndWhere({ at, office, location = '' }: TrackingEvent): string {
   return parts.filter(Boolean).join(' · ')
 }
 
+function Entry({ event, newest }: { event: TrackingEvent; newest: boolean }): ReactNode {
+  const styles = useStyles()
+  const [text, ...remarks] = event.eventText.split(REMARK_MARK)
+  return (
+    <View accessible role="listitem" testID="event" style={styles.event}>
+      <View style={[styles.dot, newest && styles.newest]} />
+      <Text>{text}</Text>
+      {remarks.length > 0 && <Text variant="caption">Note: {remarks.join('. ')}</Text>}
+      <Text variant="caption" ink="muted">
+        {whenAndWhere(event)}
+      </Text>
+    </View>
+  )
+}
+
 export const Timeline = memo(function Timeline({ events }: { events: TrackingEvent[] }): ReactNode {
   const styles = useStyles()
   return (
@@ -34,13 +50,7 @@ export const Timeline = memo(function Timeline({ events }: { events: TrackingEve
             </Heading>
             <View role="list">
               {eventsOfDay.map((event, index) => (
-                <View key={index} accessible role="listitem" testID="event" style={styles.event}>
-                  <View style={[styles.dot, event === events[0] && styles.newest]} />
-                  <Text>{event.eventText}</Text>
-                  <Text variant="caption" ink="muted">
-                    {whenAndWhere(event)}
-                  </Text>
-                </View>
+                <Entry key={index} event={event} newest={event === events[0]} />
               ))}
             </View>
           </View>

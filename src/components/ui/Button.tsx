@@ -43,7 +43,7 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden size={20} color={colors[ink]} />}
       {!busy && (done ? <DrawnTick /> : icon && <Glyph icon={icon} ink={ink} size={18} />)}
-      <Text variant="strong" ink={ink} style={styles.label}>
+      <Text variant="strong" ink={ink} style={kind === 'plain' ? styles.plainLabel : styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -71,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    maxWidth: '100%',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -83,5 +84,6 @@ const useStyles = themedStyles((colors) => ({
   done: { backgroundColor: colors.success },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: 'center' },
+  plainLabel: { flexShrink: 1 },
   glyphOnly: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 }))
