@@ -7,8 +7,10 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { createQueryClient } from '@/src/hooks/queryClient'
-import { useConnectionWatch } from '@/src/hooks/useOnline'
+import { useQuietUpdates } from '@/src/hooks/useDataUpdates'
 import { usePreloadOffices } from '@/src/hooks/useOfficeDirectory'
+import { useConnectionWatch } from '@/src/hooks/useOnline'
+import { useRateTablesReady } from '@/src/hooks/useRateTable'
 import { AppearanceProvider, useColors, useScheme } from '@/src/theme/theme'
 import { fontAssets } from '@/src/theme/typography'
 
@@ -21,6 +23,7 @@ function Screens(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default'
   useEffect(() => hide(), [])
   usePreloadOffices()
+  useQuietUpdates()
   return (
     <>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
@@ -29,14 +32,19 @@ function Screens(): ReactNode {
   )
 }
 
+function ScreensWhenReady(): ReactNode {
+  const [fontsReady, fontError] = useFonts(fontAssets)
+  const ratesReady = useRateTablesReady()
+  useConnectionWatch()
+  return <AppearanceProvider>{(fontsReady || fontError) && ratesReady && <Screens />}</AppearanceProvider>
+}
+
 export default function AppLayout(): ReactNode {
   const [queryClient] = useState(createQueryClient)
-  const [fontsReady, fontError] = useFonts(fontAssets)
-  useConnectionWatch()
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
-        <AppearanceProvider>{(fontsReady || fontError) && <Screens />}</AppearanceProvider>
+        <ScreensWhenReady />
       </QueryClientProvider>
     </GestureHandlerRootView>
   )

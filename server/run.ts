@@ -1,8 +1,12 @@
+import path from 'node:path'
 import type { FastifyInstance } from 'fastify'
+import { loadPublishedTables } from './data/publishedTables'
 import { createServer } from './server'
 import type { Settings } from './settings'
 
 const LONGEST_SHUTDOWN_MS = 20_000
+// One level up from both this file and the bundle in dist/.
+const SHIPPED_TABLES = path.join(__dirname, '..', 'data')
 
 function describe(tracking: Settings['tracking']): string {
   if (tracking === 'sample') return 'sample items only'
@@ -21,7 +25,8 @@ async function shutDown(server: FastifyInstance): Promise<void> {
 
 /** Listens until SIGTERM or SIGINT. */
 export async function runBackend(settings: Settings, webDir?: string): Promise<void> {
-  const server = await createServer({ ...settings, webDir, log: console.error })
+  const tables = await loadPublishedTables(settings.dataDir ?? SHIPPED_TABLES)
+  const server = await createServer({ ...settings, tables, webDir, log: console.error })
   const address = await server.listen({ port: settings.port, host: settings.host })
   console.log(`Postal Tracking is at ${address}\nTracking: ${describe(settings.tracking)}`)
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void shutDown(server))

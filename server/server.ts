@@ -1,5 +1,7 @@
 import rateLimit from '@fastify/rate-limit'
 import Fastify, { type FastifyInstance } from 'fastify'
+import type { PublishedJson } from './data/publishedTables'
+import { addDataRoutes } from './data/route'
 import { handleErrors } from './errors'
 import { PAGE_HEADERS } from './headers'
 import type { Settings } from './settings'
@@ -8,6 +10,7 @@ import { addTrackingRoutes, type TrackingOptions } from './tracking/route'
 import { addWebApp } from './webApp'
 
 export interface ServerOptions extends Pick<Settings, 'tracking' | 'trustProxy' | 'rateLimitPerMinute'> {
+  tables: Map<string, PublishedJson>
   webDir?: string
   log: (line: string) => void
   lookupLimits?: TrackingOptions['limits']
@@ -35,6 +38,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     },
   })
 
+  addDataRoutes(server, options.tables)
   const { source, close } = await openSource(options.tracking)
   server.addHook('onClose', close)
   addTrackingRoutes(server, { source, sample: options.tracking === 'sample', limits: options.lookupLimits })

@@ -14,6 +14,7 @@ export async function startWithImitation({ password = IMITATION_CREDENTIALS.pass
   const logged = []
   const server = await createServer({
     tracking: { baseUrl: imitation.baseUrl, credentials: { ...IMITATION_CREDENTIALS, password } },
+    tables: new Map(),
     trustProxy: false,
     rateLimitPerMinute: 100_000,
     log: (line) => logged.push(line),

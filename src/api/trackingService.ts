@@ -42,10 +42,15 @@ async function readReply(number: string, response: Response): Promise<TrackingRe
 export function httpTrackingService(baseUrl: string | undefined): TrackingService {
   async function get<T>(path: string, read: (response: Response) => T | Promise<T>): Promise<T> {
     if (!baseUrl) throw new TrackingError({ kind: 'notSetUp' })
+    const unanswered = new TrackingError({ kind: 'unanswered' })
     try {
-      return await withTimeLimit(TIME_LIMIT_MS, async (init) => read(await fetch(baseUrl + path, init)))
+      return await withTimeLimit(
+        TIME_LIMIT_MS,
+        async (init) => read(await fetch(baseUrl + path, init)),
+        unanswered,
+      )
     } catch (error) {
-      throw error instanceof TrackingError ? error : new TrackingError({ kind: 'unanswered' })
+      throw error instanceof TrackingError ? error : unanswered
     }
   }
   return {

@@ -2,10 +2,14 @@ import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@ta
 import { useEffect } from 'react'
 import { openDirectory, type OfficeDirectory } from '@/src/lib/offices/directory'
 import { loadBundledOffices } from '@/src/storage/bundledOffices'
+import { downloadedQuery } from './downloadedQuery'
 
 const directoryQuery = queryOptions({
   queryKey: ['table', 'offices'],
-  queryFn: async () => openDirectory(await loadBundledOffices()),
+  queryFn: async ({ client }) => {
+    const { table } = await client.fetchQuery(downloadedQuery('offices'))
+    return openDirectory(table ?? (await loadBundledOffices()))
+  },
   gcTime: Infinity,
 })
 

@@ -1,9 +1,9 @@
-// Loaded before the router fakes the timers; otherwise it silently gives UTC.
-import '@date-fns/tz'
 import 'expo-router/testing-library'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { DataUpdateStandIn } from '@/src/api/dataUpdateStandIn'
 import { services } from '@/src/api/services'
 import { TrackingStandIn } from '@/src/api/trackingStandIn'
+import { disk } from './fileSystem'
 import { network } from './network'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,6 +14,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }))
+jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'))
 jest.mock('expo-network', () => jest.requireActual('./network').expoNetwork)
 jest.mock('expo-haptics', () => ({ impactAsync: async () => {}, ImpactFeedbackStyle: {} }))
 jest.mock('expo-clipboard', () => ({
@@ -24,6 +25,8 @@ jest.mock('expo-clipboard', () => ({
 beforeEach(async () => {
   jest.clearAllMocks()
   network.setOnline(true)
+  disk.reset()
+  services.dataUpdates = new DataUpdateStandIn()
   services.tracking = new TrackingStandIn()
   await AsyncStorage.clear()
 })
