@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { RowGroup } from '@/src/components/ui/Card'
+import { Section } from '@/src/components/ui/Section'
+import { Announcement } from '@/src/components/ui/Announcement'
+import { Text } from '@/src/components/ui/Text'
+import type { NearbyOffice } from '@/src/lib/offices/nearest'
+import { distanceText } from '@/src/lib/offices/wording'
+import { OfficeRow } from './OfficeRow'
+
+interface Props {
+  title: string
+  /** What the distances are measured from. */
+  basis: string
+  offices: NearbyOffice[]
+}
+
+export function NearbyRows({ title, basis, offices }: Props): ReactNode {
+  if (offices.length === 0) return null
+  return (
+    <Section title={title}>
+      <Announcement message={title}>
+        <Text variant="caption" ink="muted">
+          {basis}
+        </Text>
+      </Announcement>
+      <RowGroup>
+        {offices.map(({ office, km, approximate }) => (
+          <OfficeRow
+            key={office.id}
+            office={office}
+            distance={km === undefined ? 'Same PIN' : distanceText(km, approximate)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  )
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router'
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import Search from 'lucide-react-native/icons/search'
+import X from 'lucide-react-native/icons/x'
+import { useRef, type ReactNode } from 'react'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { Button, GlyphButton } from '@/src/components/ui/Button'
+import { SegmentedControl } from '@/src/components/ui/Choice'
+import { Field } from '@/src/components/ui/Field'
+import { Glyph } from '@/src/components/ui/Glyph'
+import type { OfficeSearch } from '@/src/hooks/useOfficeSearch'
+import { column, space } from '@/src/theme/metrics'
+
+const MODES = [
+  { value: 'name', label: 'Name' },
+  { value: 'pin', label: 'PIN' },
+] as const
+
+// These hold the same element between keystrokes, so React skips them.
+const SEARCH_GLYPH = <Glyph icon={Search} ink="muted" />
+const NEAREST_BUTTON = (
+  <Button kind="soft" icon={LocateFixed} label="Nearest" onPress={() => router.navigate('/nearest')} />
+)
+
+export function SearchField({ search }: { search: OfficeSearch }): ReactNode {
+  const input = useRef<TextInput>(null)
+  const { query } = search
+
+  function clear(): void {
+    search.type('')
+    input.current?.focus()
+  }
+
+  return (
+    <View style={styles.field}>
+      <Field
+        ref={input}
+        label="Office name or PIN"
+        placeholder={search.mode === 'pin' ? '6-digit PIN' : 'Town or area'}
+        value={search.text}
+        onChangeText={search.type}
+        inputMode={search.wantsNumberPad ? 'numeric' : 'search'}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        error={query.kind === 'hint' && query.isMistake ? query.hint : undefined}
+        leading={SEARCH_GLYPH}
+        trailing={search.text ? <GlyphButton label="Clear" icon={X} ink="muted" onPress={clear} /> : null}
+      />
+    </View>
+  )
+}
+
+export function SearchOptions({ search }: { search: OfficeSearch }): ReactNode {
+  return (
+    <View style={styles.options}>
+      <View style={styles.modes}>
+        <SegmentedControl
+          hideLabel
+          label="Search by"
+          options={MODES}
+          value={search.mode}
+          onChange={search.chooseMode}
+        />
+      </View>
+      {NEAREST_BUTTON}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  modes: { flexGrow: 1 },
+})
