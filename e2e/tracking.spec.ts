@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test'
-import { IMITATION_CREDENTIALS, startImitation } from '@/server/imitation/imitation'
-import { startBackend } from './support/backend'
+import { withLiveBackend } from './support/backend'
 import { button, saveAs, track } from './support/tracking'
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
@@ -94,13 +93,7 @@ test('the whole job through the live adapter: paste an SMS, track, save, share, 
   page,
   context,
 }) => {
-  const imitation = await startImitation()
-  const backend = await startBackend({
-    INDIA_POST_BASE_URL: imitation.baseUrl,
-    INDIA_POST_USERNAME: IMITATION_CREDENTIALS.username,
-    INDIA_POST_PASSWORD: IMITATION_CREDENTIALS.password,
-  })
-  try {
+  await withLiveBackend(async (backend, imitation) => {
     await page.goto(`${backend.url}/tracking`)
     await page.evaluate(() =>
       navigator.clipboard.writeText(
@@ -123,8 +116,5 @@ test('the whole job through the live adapter: paste an SMS, track, save, share, 
     await page.getByTestId('saved-item').click()
     await expect(page.getByTestId('status')).toHaveText('Out for delivery')
     expect(imitation.calls).toEqual({ login: 1, track: 1 })
-  } finally {
-    await backend.stop()
-    await imitation.close()
-  }
+  })
 })

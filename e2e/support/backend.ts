@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process'
 import { once } from 'node:events'
 import { createInterface } from 'node:readline'
+import { IMITATION_CREDENTIALS, startImitation, type Imitation } from '@/server/imitation/imitation'
 
 export interface RunningBackend {
   url: string
@@ -29,5 +30,25 @@ export async function startBackend(settings: Record<string, string> = {}): Promi
       child.kill()
       await exited
     },
+  }
+}
+
+/** Runs `run` on the built backend, with its live adapter pointed at a new imitation. */
+export async function withLiveBackend(
+  run: (backend: RunningBackend, imitation: Imitation) => Promise<void>,
+  settings: Record<string, string> = {},
+): Promise<void> {
+  const imitation = await startImitation()
+  const backend = await startBackend({
+    INDIA_POST_BASE_URL: imitation.baseUrl,
+    INDIA_POST_USERNAME: IMITATION_CREDENTIALS.username,
+    INDIA_POST_PASSWORD: IMITATION_CREDENTIALS.password,
+    ...settings,
+  })
+  try {
+    await run(backend, imitation)
+  } finally {
+    await backend.stop()
+    await imitation.close()
   }
 }
