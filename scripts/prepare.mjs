@@ -2,9 +2,8 @@
 import { execSync } from 'node:child_process'
 import { realpathSync } from 'node:fs'
 
-const { npm_command: command, INIT_CWD: startedIn = '.' } = process.env
-const packing = command === 'pack' || command === 'publish'
-const installingElsewhere = realpathSync(startedIn) !== realpathSync('.')
+const packing = ['pack', 'publish'].includes(process.env.npm_command)
+const installingElsewhere = realpathSync(process.env.INIT_CWD ?? '.') !== realpathSync('.')
 
 if (packing || installingElsewhere) {
   // The outer install's options, such as --global, must not reach the build's own install.

@@ -15,6 +15,7 @@ export const isMoneyOrder = (number: string): boolean => /^\d{18}$/.test(number)
 
 /** The text as a clean article number, if it is one and nothing else. */
 export function readArticleNumber(text: string): string | undefined {
+  if (isArticleNumber(text)) return text
   if (text.length > MOST_PASTED_CHARACTERS) return undefined
   const number = plainText(text).toUpperCase().replace(SEPARATORS, '')
   return isArticleNumber(number) ? number : undefined
