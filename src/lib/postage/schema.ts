@@ -48,7 +48,15 @@ const productSchema = v.strictObject({
   ended: v.optional(
     v.strictObject({
       on: v.union([dateSchema, monthSchema], 'Write the date as YYYY-MM-DD or YYYY-MM'),
-      replacedBy: listOf(v.strictObject({ product: codeSchema, registered: v.optional(v.boolean()) }), 0, 5),
+      replacedBy: listOf(
+        v.strictObject({
+          product: codeSchema,
+          registered: v.optional(v.boolean()),
+          onlyFor: v.optional(wordsSchema),
+        }),
+        0,
+        5,
+      ),
     }),
   ),
   tariffs: listOf(tariffSchema, 1, 24),
