@@ -1,9 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query'
-import { formatInIndia } from '@/src/lib/text/indianTime'
+import { todayInIndia } from '@/src/lib/dates/day'
 import type { TableKind } from '@/src/lib/tables/header'
 import { readDownloaded, type Downloaded } from '@/src/storage/downloadedTables'
-
-export const todayInIndia = (): string => formatInIndia(Date.now(), 'yyyy-MM-dd')
 
 interface DownloadedQuery<Kind extends TableKind> {
   queryKey: ['downloaded', Kind]

@@ -1,13 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query'
 import * as v from 'valibot'
 import { services } from '@/src/api/services'
+import { todayInIndia } from '@/src/lib/dates/day'
 import type { TableKind } from '@/src/lib/tables/header'
 import { editionSchema, hasNewerFormat, parseTable } from '@/src/lib/tables/tables'
 import { UpdateError } from '@/src/lib/tables/updateFailure'
 import { isNewer } from '@/src/lib/tables/versions'
 import { bundledEdition, storeDownloaded } from '@/src/storage/downloadedTables'
 import { readUpdateLog, writeUpdateLog, type UpdateLog } from '@/src/storage/updateLog'
-import { downloadedQuery, reloadTable, todayInIndia } from './downloadedQuery'
+import { downloadedQuery, reloadTable } from './downloadedQuery'
 
 export interface UpdateProgress {
   kind: TableKind

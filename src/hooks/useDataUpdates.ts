@@ -1,11 +1,12 @@
 import { onlineManager, useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
+import { todayInIndia } from '@/src/lib/dates/day'
 import { TABLE_KINDS, type TableKind } from '@/src/lib/tables/header'
 import { RATE_KINDS, type Edition } from '@/src/lib/tables/tables'
 import { bundledEdition } from '@/src/storage/downloadedTables'
 import type { UpdateLog } from '@/src/storage/updateLog'
-import { downloadedQuery, reloadTable, todayInIndia } from './downloadedQuery'
+import { downloadedQuery, reloadTable } from './downloadedQuery'
 import { updateLogQuery, updateTables, type UpdateProgress } from './updateTables'
 
 // Mutations in one scope run in turn, so the quiet check and the button never write at once.

@@ -82,7 +82,7 @@ test('a table is not used before midnight in India on its effective date', async
   await check()
   await settle(3 * 60_000)
   expect(savingsVersion()).toBe(savings.version)
-  expect(screen.getByText(/2099\.1 starts 1 Apr(il)? 2027/)).toBeOnTheScreen()
+  expect(screen.getByText(/2099\.1 starts 1 April 2027/)).toBeOnTheScreen()
   await settle(3 * 60_000)
   expect(savingsVersion()).toBe('2099.1')
 })

@@ -7,8 +7,9 @@ import { Row } from '@/src/components/ui/Row'
 import { Section } from '@/src/components/ui/Section'
 import { Text } from '@/src/components/ui/Text'
 import { useDataUpdate, useTableEditions, type DataUpdate } from '@/src/hooks/useDataUpdates'
+import { dayInWords } from '@/src/lib/dates/day'
 import type { TableKind } from '@/src/lib/tables/header'
-import { formatInIndia, indianDateTime } from '@/src/lib/text/indianTime'
+import { indianDateTime } from '@/src/lib/text/indianTime'
 
 const TABLE_NAMES: Record<TableKind, string> = {
   offices: 'Post offices',
@@ -16,8 +17,6 @@ const TABLE_NAMES: Record<TableKind, string> = {
   premiums: 'Insurance premiums',
   savings: 'Savings rates',
 }
-
-const dayWords = (day: string): string => formatInIndia(day, 'd MMM yyyy')
 
 function Outcome({ checking, progress, updated, log }: DataUpdate): ReactNode {
   if (checking) {
@@ -62,8 +61,8 @@ export function DataSection(): ReactNode {
             label={TABLE_NAMES[current.kind]}
             value={current.version}
             detail={[
-              `Effective ${dayWords(current.effectiveFrom)}`,
-              upcoming && `${upcoming.version} starts ${dayWords(upcoming.effectiveFrom)}`,
+              `Effective ${dayInWords(current.effectiveFrom)}`,
+              upcoming && `${upcoming.version} starts ${dayInWords(upcoming.effectiveFrom)}`,
             ]
               .filter(Boolean)
               .join('\n')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/theme/metrics'
+import { useLargeText } from '@/src/theme/typography'
 import { Text } from './Text'
 
 interface Props {
@@ -15,10 +16,11 @@ interface Props {
 
 /** One line of a RowGroup. */
 export function Row({ label, detail, value, children }: Props): ReactNode {
+  const stacked = useLargeText()
   return (
     <View style={styles.row}>
-      <View accessible style={styles.line}>
-        <View style={styles.words}>
+      <View accessible style={!stacked && styles.line}>
+        <View style={!stacked && styles.words}>
           <Text>{label}</Text>
           {detail ? (
             <Text variant="caption" ink="muted">

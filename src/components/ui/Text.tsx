@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Text as NativeText, type TextProps } from 'react-native'
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native'
 import type { Tone } from '@/src/theme/colors'
 import { themedStyles } from '@/src/theme/theme'
 import { typography, type TextVariant } from '@/src/theme/typography'
@@ -12,7 +12,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', ink = 'text', style, ...rest }: Props): ReactNode {
-  return <NativeText {...rest} style={[typography[variant], useInks()[ink], style]} />
+  return <NativeText {...rest} style={[fit.longWords, typography[variant], useInks()[ink], style]} />
 }
 
 /** A heading for screen readers too. Level 1 is the screen's title. */
@@ -23,6 +23,9 @@ export function Heading({
 }: Props & { level?: 1 | 2 | 3 }): ReactNode {
   return <Text role="heading" aria-level={level} variant={variant} {...rest} />
 }
+
+// A phone breaks a word that is too long for its line. A browser needs telling.
+const fit = StyleSheet.create({ longWords: Platform.OS === 'web' ? { minWidth: 0, maxWidth: '100%' } : {} })
 
 const useInks = themedStyles((colors) => ({
   text: { color: colors.text },
