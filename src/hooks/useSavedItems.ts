@@ -48,15 +48,14 @@ export function savedItemActions(client: QueryClient): SavedItemActions {
 
   async function add(item: SavedItem, replacing: string[] = []): Promise<'saved' | 'full'> {
     try {
-      await addSavedItem(item, replacing)
+      show([item.articleNumber, ...replacing], await addSavedItem(item, replacing))
+      return 'saved'
     } catch (error) {
       // The list may be behind the store: another window saved an item, or only half of this was done.
       await client.invalidateQueries({ queryKey: savedItemsQuery.queryKey })
       if (error instanceof SavedItemsFull) return 'full'
       throw error
     }
-    show([item.articleNumber, ...replacing], item)
-    return 'saved'
   }
 
   const change: SavedItemActions['change'] = async (number, edit) =>

@@ -40,6 +40,11 @@ test('a damaged row keeps its label if that much can be read', async () => {
   expect(await readSavedItems()).toMatchObject([{ label: 'Rent docs', damaged: true }])
 })
 
+test('saving a number again keeps the stored history', async () => {
+  await storeItems(A, { ...A, events: [], lastStatus: undefined, label: 'Books' })
+  expect(await readSavedItems()).toEqual([{ ...A, label: 'Books' }])
+})
+
 test('saves made at once cannot pass the limit', async () => {
   const outcomes = await Promise.allSettled(
     Array.from({ length: 101 }, (_, index) => addSavedItem(savedItem(nthNumber(index)), [])),
@@ -58,6 +63,7 @@ test('items to be replaced stay if the new one cannot be written', async () => {
 test('100 items of 100 of the longest events fit Android’s 6 MB, and the longest item its 2 MB row', async () => {
   const place = 'o'.repeat(MOST_OFFICE_CHARACTERS)
   async function rowBytes(eventCount) {
+    await AsyncStorage.clear()
     const events = Array.from({ length: eventCount }, (_, minute) => ({
       ...eventAt(minute, 'e'.repeat(MOST_EVENT_CHARACTERS), place),
       location: place,

@@ -34,6 +34,11 @@ const keyOf = (number: string): string => KEY_PREFIX + number
 const writeRow = (item: SavedItem): Promise<void> =>
   AsyncStorage.setItem(keyOf(item.articleNumber), JSON.stringify({ version: FORMAT_VERSION, item }))
 
+async function readItem(number: string): Promise<SavedItem | undefined> {
+  const row = await AsyncStorage.getItem(keyOf(number))
+  return row === null ? undefined : readRow(number, row)
+}
+
 async function savedNumbers(): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys()
   return keys
@@ -59,14 +64,19 @@ export function readSavedItems(): Promise<SavedItem[]> {
 }
 
 /** Saves an item in place of the `replacing` ones. They go only once it is safely written. */
-export function addSavedItem(item: SavedItem, replacing: string[]): Promise<void> {
+export function addSavedItem(item: SavedItem, replacing: string[]): Promise<SavedItem> {
   return inTurn(async () => {
+    const { articleNumber } = item
     const staying = (await savedNumbers()).filter(
-      (number) => number !== item.articleNumber && !replacing.includes(number),
+      (number) => number !== articleNumber && !replacing.includes(number),
     )
     if (staying.length >= MOST_SAVED_ITEMS) throw new SavedItemsFull()
-    await writeRow(item)
+    // Another window may have saved it meanwhile, with a history that must not be lost.
+    const held = await readItem(articleNumber)
+    const stored = held?.events.length ? { ...held, label: item.label ?? held.label } : item
+    await writeRow(stored)
     if (replacing.length > 0) await AsyncStorage.multiRemove(replacing.map(keyOf))
+    return stored
   })
 }
 
@@ -76,9 +86,8 @@ export function changeSavedItem(
   change: (item: SavedItem) => SavedItem,
 ): Promise<SavedItem | undefined> {
   return inTurn(async () => {
-    const row = await AsyncStorage.getItem(keyOf(number))
-    if (row === null) return undefined
-    const before = readRow(number, row)
+    const before = await readItem(number)
+    if (!before) return undefined
     const after = change(before)
     if (after !== before) await writeRow(after)
     return after

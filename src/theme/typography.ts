@@ -27,7 +27,7 @@ export const typography = StyleSheet.create({
 
 export type TextVariant = keyof typeof typography
 
-/** A font size for chrome that has no room to grow past `most` times its size. */
+/** The browser's twin of `maxFontSizeMultiplier`. */
 export function cappedFont(variant: TextVariant, most: number): TextStyle {
   const shrink = Math.min(1, most / browserTextScale)
   const { fontSize = 0, lineHeight = 0 } = typography[variant]

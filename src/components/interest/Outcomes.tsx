@@ -9,7 +9,6 @@ import type { Projection } from '@/src/lib/interest/projection'
 import type { SavingsScheme } from '@/src/lib/interest/schema'
 import { methodText, outcomesOf, type Outcome } from '@/src/lib/interest/wording'
 import { space } from '@/src/theme/metrics'
-import { cappedFont } from '@/src/theme/typography'
 
 // A figure that broke across lines would be misread, and at this size it is already large.
 const mostScaleFor = (figure: string): number => (figure.length <= '₹99,99,999.00'.length ? 1.25 : 1)
@@ -22,12 +21,7 @@ function OutcomeCard({ title, figure, caption, rows }: Outcome): ReactNode {
           <Heading variant="overline" ink="muted">
             {title}
           </Heading>
-          <Text
-            variant="figure"
-            ink="success"
-            maxFontSizeMultiplier={mostScaleFor(figure)}
-            style={cappedFont('figure', mostScaleFor(figure))}
-          >
+          <Text variant="figure" ink="success" mostScale={mostScaleFor(figure)}>
             {figure}
           </Text>
           <Text variant="caption">{caption}</Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Chips, SegmentedControl } from '@/src/components/ui/Choice'
+import { SegmentedControl } from '@/src/components/ui/Choice'
 import { Picker } from '@/src/components/ui/Picker'
 import { Text } from '@/src/components/ui/Text'
 import { spanInWords } from '@/src/lib/dates/day'
@@ -34,7 +34,7 @@ export function SchemeInputs({ schemes, form: { scheme, term, joint }, onChange 
         </Text>
       </View>
       {scheme.terms.length > 1 && (
-        <Chips
+        <SegmentedControl
           label="Tenure"
           options={scheme.terms.map(({ months }) => ({ value: months, label: spanInWords(months) }))}
           value={term.months}

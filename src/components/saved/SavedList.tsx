@@ -1,7 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { FlatList, RefreshControl, StyleSheet } from 'react-native'
+import { RefreshControl, StyleSheet } from 'react-native'
+import Animated, { LinearTransition, SlideOutLeft } from 'react-native-reanimated'
 import { Button } from '@/src/components/ui/Button'
 import { Sheet } from '@/src/components/ui/Sheet'
 import { Text } from '@/src/components/ui/Text'
@@ -19,6 +20,9 @@ interface Props {
   onDelete: (item: SavedItem) => Promise<boolean>
 }
 
+const SLIDE_OUT = SlideOutLeft.duration(180)
+const CLOSE_THE_GAP = LinearTransition.duration(180)
+
 export function SavedList({ items, header, refreshing, onRefresh, onDelete }: Props): ReactNode {
   const [menuFor, setMenuFor] = useState<SavedItem>()
   const [renaming, setRenaming] = useState<SavedItem>()
@@ -30,12 +34,16 @@ export function SavedList({ items, header, refreshing, onRefresh, onDelete }: Pr
 
   return (
     <>
-      <FlatList
+      <Animated.FlatList
+        itemLayoutAnimation={CLOSE_THE_GAP}
         data={items}
         keyExtractor={(item) => item.articleNumber}
         renderItem={({ item }) => (
-          <SavedRow item={item} onDelete={onDelete} onRename={setRenaming} onMore={setMenuFor} />
+          <Animated.View exiting={SLIDE_OUT}>
+            <SavedRow item={item} onDelete={onDelete} onRename={setRenaming} onMore={setMenuFor} />
+          </Animated.View>
         )}
+        skipEnteringExitingAnimations
         initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={5}

@@ -12,7 +12,6 @@ import { Text } from '@/src/components/ui/Text'
 import { Touchable } from '@/src/components/ui/Touchable'
 import { column, radius } from '@/src/theme/metrics'
 import { themedStyles } from '@/src/theme/theme'
-import { cappedFont } from '@/src/theme/typography'
 
 const TABS: { route: string; label: string; icon: LucideIcon; raised?: boolean }[] = [
   { route: 'index', label: 'Home', icon: House },
@@ -45,7 +44,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
               <View style={[styles.well, raised ? styles.raised : selected && styles.selected]}>
                 <Glyph icon={icon} ink={raised ? 'inverse' : ink} size={raised ? 26 : 21} />
               </View>
-              <Text variant="tag" ink={ink} maxFontSizeMultiplier={MOST_LABEL_SCALE} style={styles.label}>
+              <Text variant="tag" ink={ink} mostScale={MOST_LABEL_SCALE}>
                 {label}
               </Text>
             </Touchable>
@@ -63,5 +62,4 @@ const useStyles = themedStyles((colors) => ({
   well: { width: 52, height: 30, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
   selected: { backgroundColor: colors.tint.accent },
   raised: { height: 52, marginTop: -22, backgroundColor: colors.accent },
-  label: cappedFont('tag', MOST_LABEL_SCALE),
 }))

@@ -24,7 +24,9 @@ export function ItemIdentity({ item }: { item: TrackedItem }): ReactNode {
         style={styles.line}
       >
         <View style={styles.words}>
-          <Text variant={item.label ? 'strong' : 'lead'}>{item.articleNumber}</Text>
+          <Text variant={item.label ? 'strong' : 'lead'} mostScale={1.5}>
+            {item.articleNumber}
+          </Text>
           <Text ink="muted">{ITEM_TYPE_NAMES[item.itemType]}</Text>
         </View>
         {outcome === 'copied' ? <Glyph icon={Check} ink="success" /> : <Glyph icon={Copy} ink="accent" />}

@@ -7,7 +7,7 @@ export function failureWords(failure: TrackingFailure): { title: string; advice:
   const notAnswering = 'You are offline, or the tracking service is not answering'
   switch (failure.kind) {
     case 'offline':
-      return { title: 'You are offline', advice: 'Check your connection and try again.' }
+      return { title: 'You are offline', advice: 'Check your connection.' }
     case 'unanswered':
       return { title: notAnswering, advice: 'Try again in a moment.' }
     case 'notSetUp':

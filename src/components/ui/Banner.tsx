@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -19,13 +20,15 @@ interface Props {
   children?: ReactNode
 }
 
+const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = { danger: CircleAlert, success: CircleCheck }
+
 /** A tinted notice that screen readers announce. */
 export function Banner({ tone, title, detail, icon, children }: Props): ReactNode {
   const urgent = tone === 'danger'
   return (
     <View style={[styles.banner, { backgroundColor: useColors().tint[tone] }]}>
       <Announcement urgent={urgent} message={title} style={styles.notice}>
-        <Glyph icon={icon ?? (urgent ? CircleAlert : Info)} ink={tone} />
+        <Glyph icon={icon ?? TONE_ICONS[tone] ?? Info} ink={tone} />
         <View style={styles.words}>
           <Text variant="strong" ink={tone}>
             {title}

@@ -80,5 +80,5 @@ const useStyles = themedStyles((colors) => ({
   chips: { gap: space.sm },
   chip: { paddingHorizontal: 14, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.field },
   segments: { padding: 3, borderRadius: radius.sheet, backgroundColor: colors.field },
-  segment: { flexGrow: 1, paddingHorizontal: space.md },
+  segment: { flexGrow: 1, paddingHorizontal: 6 },
 }))

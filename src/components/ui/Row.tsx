@@ -14,6 +14,9 @@ interface Props {
   children?: ReactNode
 }
 
+// An amount that broke across lines would be misread.
+const LONG_WORD = /\S{14}/
+
 /** One line of a RowGroup. */
 export function Row({ label, detail, value, children }: Props): ReactNode {
   const stacked = useLargeText()
@@ -29,7 +32,7 @@ export function Row({ label, detail, value, children }: Props): ReactNode {
           ) : null}
         </View>
         {value ? (
-          <Text variant="strong" style={styles.value}>
+          <Text variant="strong" mostScale={LONG_WORD.test(value) ? 1.5 : undefined} style={styles.value}>
             {value}
           </Text>
         ) : null}
@@ -42,6 +45,6 @@ export function Row({ label, detail, value, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md, gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
   value: { flexShrink: 1 },
 })

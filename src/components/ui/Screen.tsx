@@ -5,7 +5,6 @@ import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, space } from '@/src/theme/metrics'
 import { themedStyles } from '@/src/theme/theme'
-import { cappedFont } from '@/src/theme/typography'
 import { GlyphButton } from './Button'
 import { Heading } from './Text'
 
@@ -17,8 +16,6 @@ interface FrameProps {
   action?: ReactNode
   children: ReactNode
 }
-
-const MOST_TITLE_SCALE = 1.3
 
 /** A title bar over content that scrolls by itself, such as a virtualised list. */
 export function ScreenFrame({ title, backTo, action, children }: FrameProps): ReactNode {
@@ -50,7 +47,7 @@ export function ScreenFrame({ title, backTo, action, children }: FrameProps): Re
                 onPress={() => (router.canGoBack() ? router.back() : router.replace(backTo))}
               />
             )}
-            <Heading level={1} variant="title" maxFontSizeMultiplier={MOST_TITLE_SCALE} style={styles.title}>
+            <Heading level={1} variant="title" mostScale={1.3} style={styles.fill}>
               {title}
             </Heading>
             {action}
@@ -99,6 +96,5 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.sm,
   },
   barWithBack: { paddingLeft: space.xs },
-  title: { flex: 1, ...cappedFont('title', MOST_TITLE_SCALE) },
   content: { ...column, padding: space.lg, paddingBottom: 40, gap: space.lg },
 }))

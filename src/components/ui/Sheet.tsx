@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, holdsInput, footer, children }: Props): 
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Heading variant="title" style={styles.title}>
+            <Heading variant="title" mostScale={1.3} style={styles.title}>
               {title}
             </Heading>
             <GlyphButton label="Close" icon={X} ink="muted" onPress={onClose} />

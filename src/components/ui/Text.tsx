@@ -2,17 +2,26 @@ import type { ReactNode } from 'react'
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native'
 import type { Tone } from '@/src/theme/colors'
 import { themedStyles } from '@/src/theme/theme'
-import { typography, type TextVariant } from '@/src/theme/typography'
+import { cappedFont, typography, type TextVariant } from '@/src/theme/typography'
 
 export type Ink = Tone | 'text' | 'inverse'
 
 interface Props extends TextProps {
   variant?: TextVariant
   ink?: Ink
+  /** Limits how far large-text settings enlarge it, where it has no room or must not break across lines. */
+  mostScale?: number
 }
 
-export function Text({ variant = 'body', ink = 'text', style, ...rest }: Props): ReactNode {
-  return <NativeText {...rest} style={[fit.longWords, typography[variant], useInks()[ink], style]} />
+export function Text({ variant = 'body', ink = 'text', mostScale, style, ...rest }: Props): ReactNode {
+  const cap = mostScale ? cappedFont(variant, mostScale) : null
+  return (
+    <NativeText
+      {...rest}
+      maxFontSizeMultiplier={mostScale}
+      style={[fit.longWords, typography[variant], cap, useInks()[ink], style]}
+    />
+  )
 }
 
 /** A heading for screen readers too. Level 1 is the screen's title. */
