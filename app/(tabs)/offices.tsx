@@ -7,19 +7,28 @@ import { ScreenFrame } from '@/src/components/ui/Screen'
 import { useOfficeDirectory } from '@/src/hooks/useOfficeDirectory'
 import { useOfficeSearch } from '@/src/hooks/useOfficeSearch'
 
-export default function OfficeSearchScreen(): ReactNode {
-  const load = useOfficeDirectory()
+// Apart from the frame, so that a keystroke does not redraw it.
+function Finder({ load }: { load: ReturnType<typeof useOfficeDirectory> }): ReactNode {
   const search = useOfficeSearch(load.data)
   const header = (
     <>
-      <SearchOptions search={search} />
+      <SearchOptions mode={search.mode} chooseMode={search.chooseMode} />
       {load.data ? <SearchStatus search={search} /> : <DirectoryPending load={load} />}
     </>
   )
   return (
-    <ScreenFrame title="Office Search">
+    <>
       <SearchField search={search} />
       <OfficeList search={search} header={header} />
+    </>
+  )
+}
+
+export default function OfficeSearchScreen(): ReactNode {
+  const load = useOfficeDirectory()
+  return (
+    <ScreenFrame title="Office Search">
+      <Finder load={load} />
     </ScreenFrame>
   )
 }

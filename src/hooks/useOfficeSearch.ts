@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import type { OfficeDirectory, Page } from '@/src/lib/offices/directory'
 import { modeOfText, readOfficeQuery, type Query, type SearchMode } from '@/src/lib/offices/query'
 
@@ -30,24 +30,25 @@ export function useOfficeSearch(directory: OfficeDirectory | undefined): OfficeS
   }, [directory, query])
   const page = useMemo(() => matches?.(count) ?? NO_OFFICES, [matches, count])
 
-  return {
-    ...page,
-    text,
-    mode,
-    wantsNumberPad,
-    query,
-    type(typed) {
-      const next = modeOfText(typed) ?? mode
-      setState({
+  // These two keep their identity, so that a keystroke does not redraw the controls that hold them.
+  const type = useCallback((typed: string) => {
+    setState((state) => {
+      const next = modeOfText(typed) ?? state.mode
+      return {
         text: typed,
         mode: next,
-        wantsNumberPad: wantsNumberPad && next === 'pin',
+        wantsNumberPad: state.wantsNumberPad && next === 'pin',
         count: PAGE_SIZE,
-      })
-    },
-    chooseMode: (next) => setState({ text, mode: next, wantsNumberPad: next === 'pin', count: PAGE_SIZE }),
-    showMore() {
-      if (page.hasMore) setState((state) => ({ ...state, count: count + PAGE_SIZE }))
-    },
+      }
+    })
+  }, [])
+  const chooseMode = useCallback((next: SearchMode) => {
+    setState((state) => ({ ...state, mode: next, wantsNumberPad: next === 'pin', count: PAGE_SIZE }))
+  }, [])
+
+  function showMore(): void {
+    if (page.hasMore) setState((state) => ({ ...state, count: count + PAGE_SIZE }))
   }
+
+  return { ...page, text, mode, wantsNumberPad, query, type, chooseMode, showMore }
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { RowGroup } from '@/src/components/ui/Card'
 import { Section } from '@/src/components/ui/Section'
 import { Announcement } from '@/src/components/ui/Announcement'
@@ -14,7 +14,11 @@ interface Props {
   offices: NearbyOffice[]
 }
 
+const FIRST_ROWS = 4
+
 export function NearbyRows({ title, basis, offices }: Props): ReactNode {
+  // The first rows are painted at once, and the rest straight after.
+  const isSettled = useDeferredValue(true, false)
   if (offices.length === 0) return null
   return (
     <Section title={title}>
@@ -24,7 +28,7 @@ export function NearbyRows({ title, basis, offices }: Props): ReactNode {
         </Text>
       </Announcement>
       <RowGroup>
-        {offices.map(({ office, km, approximate }) => (
+        {(isSettled ? offices : offices.slice(0, FIRST_ROWS)).map(({ office, km, approximate }) => (
           <OfficeRow
             key={office.id}
             office={office}

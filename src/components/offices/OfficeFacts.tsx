@@ -32,7 +32,6 @@ export function OfficeHeadline({ office }: { office: Office }): ReactNode {
 export function OfficeFacts({ office, phonesYear }: { office: Office; phonesYear: number }): ReactNode {
   const { division, phones } = office
   const head = division.headOffice
-  const listed = `As listed in ${phonesYear}`
   const places = {
     PIN: office.pin,
     Street: office.address,
@@ -43,7 +42,7 @@ export function OfficeFacts({ office, phonesYear }: { office: Office; phonesYear
 
   // The Call button dials the office's first number. Every other number has a button of its own.
   const phoneRow = (label: string, phone: string): ReactNode => (
-    <Row key={label + phone} label={label} detail={listed} value={phone}>
+    <Row key={label + phone} label={phone} detail={`${label}, as listed in ${phonesYear}`}>
       {phone !== phones[0] && (
         <LinkButton
           kind="soft"
@@ -62,16 +61,16 @@ export function OfficeFacts({ office, phonesYear }: { office: Office; phonesYear
         <RowGroup>
           {phones.map((phone) => phoneRow('Phone', phone))}
           {Object.entries(places).map(([label, value]) =>
-            value ? <Row key={label} label={label} value={value} /> : null,
+            value ? <Row key={label} label={value} detail={label} /> : null,
           )}
         </RowGroup>
       </Section>
       {division.name ? (
         <Section title="Division">
           <RowGroup>
-            <Row label="Name" value={division.name} />
+            <Row label={division.name} />
             {division.phones.map((phone) => phoneRow('Divisional office', phone))}
-            {head && <Row label="Head office" value={head.name} />}
+            {head && <Row label={head.name} detail="Head office in this division" />}
             {head?.phones.map((phone) => phoneRow('Head office phone', phone))}
           </RowGroup>
         </Section>

@@ -18,6 +18,23 @@ interface Props {
   distance?: string
 }
 
+const Marks = memo(function Marks({
+  type,
+  distance,
+  stacked,
+}: {
+  type: OfficeType
+  distance?: string
+  stacked: boolean
+}): ReactNode {
+  return (
+    <View style={stacked ? styles.stackedMarks : styles.marks}>
+      {distance ? <Text variant="strong">{distance}</Text> : null}
+      <Badge tone={TYPE_TONES[type]} label={SHORT_TYPE_NAMES[type]} />
+    </View>
+  )
+})
+
 export const OfficeRow = memo(function OfficeRow({ office, distance }: Props): ReactNode {
   const { id, name, type, pin } = office
   const place = districtLine(office)
@@ -35,10 +52,7 @@ export const OfficeRow = memo(function OfficeRow({ office, distance }: Props): R
           {place ? `${pin} · ${place}` : pin}
         </Text>
       </View>
-      <View style={stacked ? styles.stackedMarks : styles.marks}>
-        {distance ? <Text variant="strong">{distance}</Text> : null}
-        <Badge tone={TYPE_TONES[type]} label={SHORT_TYPE_NAMES[type]} />
-      </View>
+      <Marks type={type} distance={distance} stacked={stacked} />
     </Touchable>
   )
 })

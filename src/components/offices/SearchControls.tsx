@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { useRef, type ReactNode } from 'react'
+import { memo, useMemo, useRef, type ReactNode } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { Button, GlyphButton } from '@/src/components/ui/Button'
 import { SegmentedControl } from '@/src/components/ui/Choice'
@@ -16,20 +16,19 @@ const MODES = [
   { value: 'pin', label: 'PIN' },
 ] as const
 
-// These hold the same element between keystrokes, so React skips them.
 const SEARCH_GLYPH = <Glyph icon={Search} ink="muted" />
-const NEAREST_BUTTON = (
-  <Button kind="soft" icon={LocateFixed} label="Nearest" onPress={() => router.navigate('/nearest')} />
-)
 
 export function SearchField({ search }: { search: OfficeSearch }): ReactNode {
   const input = useRef<TextInput>(null)
-  const { query } = search
+  const { query, type } = search
 
-  function clear(): void {
-    search.type('')
-    input.current?.focus()
-  }
+  const clearButton = useMemo(() => {
+    function clear(): void {
+      type('')
+      input.current?.focus()
+    }
+    return <GlyphButton label="Clear" icon={X} ink="muted" onPress={clear} />
+  }, [type])
 
   return (
     <View style={styles.field}>
@@ -38,34 +37,31 @@ export function SearchField({ search }: { search: OfficeSearch }): ReactNode {
         label="Office name or PIN"
         placeholder={search.mode === 'pin' ? '6-digit PIN' : 'Town or area'}
         value={search.text}
-        onChangeText={search.type}
+        onChangeText={type}
         inputMode={search.wantsNumberPad ? 'numeric' : 'search'}
         enterKeyHint="search"
         autoCapitalize="none"
         error={query.kind === 'hint' && query.isMistake ? query.hint : undefined}
         leading={SEARCH_GLYPH}
-        trailing={search.text ? <GlyphButton label="Clear" icon={X} ink="muted" onPress={clear} /> : null}
+        trailing={search.text ? clearButton : null}
       />
     </View>
   )
 }
 
-export function SearchOptions({ search }: { search: OfficeSearch }): ReactNode {
+export const SearchOptions = memo(function SearchOptions({
+  mode,
+  chooseMode,
+}: Pick<OfficeSearch, 'mode' | 'chooseMode'>): ReactNode {
   return (
     <View style={styles.options}>
       <View style={styles.modes}>
-        <SegmentedControl
-          hideLabel
-          label="Search by"
-          options={MODES}
-          value={search.mode}
-          onChange={search.chooseMode}
-        />
+        <SegmentedControl hideLabel label="Search by" options={MODES} value={mode} onChange={chooseMode} />
       </View>
-      {NEAREST_BUTTON}
+      <Button kind="soft" icon={LocateFixed} label="Nearest" onPress={() => router.navigate('/nearest')} />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   field: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },

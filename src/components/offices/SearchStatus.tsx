@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import SearchX from 'lucide-react-native/icons/search-x'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { Announcement } from '@/src/components/ui/Announcement'
 import { Button } from '@/src/components/ui/Button'
 import { EmptyState } from '@/src/components/ui/EmptyState'
@@ -9,7 +9,7 @@ import { Text } from '@/src/components/ui/Text'
 import type { OfficeSearch } from '@/src/hooks/useOfficeSearch'
 import { space } from '@/src/theme/metrics'
 
-function StatusLine({ message }: { message: string }): ReactNode {
+const StatusLine = memo(function StatusLine({ message }: { message: string }): ReactNode {
   return (
     <Announcement message={message} style={{ paddingTop: space.md }}>
       <Text variant="caption" ink="muted">
@@ -17,11 +17,11 @@ function StatusLine({ message }: { message: string }): ReactNode {
       </Text>
     </Announcement>
   )
-}
+})
 
 function countText({ offices: { length }, hasMore }: OfficeSearch): string {
   if (hasMore) return 'Many offices match. Scroll for more.'
-  return length === 1 ? '1 office' : `${length.toLocaleString('en-IN')} offices`
+  return length === 1 ? '1 office' : `${length} offices`
 }
 
 /** What stands above the results, or in their place: a hint, a count, or why there are none. */

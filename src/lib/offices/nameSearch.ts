@@ -22,9 +22,23 @@ function* exactRows(index: NameIndex, key: string, type: OfficeType): Iterable<n
 
 const prefixRows: Matcher = (index, key) => rowsFrom(index, key, (filed) => filed.startsWith(key))
 
+// Letters from the most to the least common in office names.
+const BY_FREQUENCY = 'arinhuldkpmtoegsbcjvwyzfxq'
+const PROBE = { least: 4, most: 6 }
+
+/** indexOf stops at each place where its first letter occurs, and a fifth of the letters are a's. */
+function rarestStart(key: string): number {
+  const rarity = (at: number): number => BY_FREQUENCY.indexOf(key[at]!)
+  let start = 0
+  for (let at = 1; at + PROBE.least <= key.length; at++) if (rarity(at) > rarity(start)) start = at
+  return start
+}
+
 function* substringRows({ keys, rows }: NameIndex, key: string): Iterable<number> {
-  for (let offset = keys.text.indexOf(key); offset >= 0; offset = keys.text.indexOf(key, offset + 1))
-    yield numberAt(rows, indexAtOffset(keys, offset))
+  const start = rarestStart(key)
+  const probe = key.slice(start, start + PROBE.most)
+  for (let hit = keys.text.indexOf(probe, start); hit >= 0; hit = keys.text.indexOf(probe, hit + 1))
+    if (keys.text.startsWith(key, hit - start)) yield numberAt(rows, indexAtOffset(keys, hit))
 }
 
 function* rankedRows(table: OfficeTable, readings: string[], seen: Set<number>): Iterable<number> {
