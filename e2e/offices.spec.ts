@@ -1,0 +1,180 @@
+import AxeBuilder from '@axe-core/playwright'
+import { chromium, expect, test } from '@playwright/test'
+import { launchOptions } from './support/chromium'
+import { button } from './support/tracking'
+
+const LEH = { latitude: 34.1642, longitude: 77.5848 }
+const TABLE_CHUNK = /\/offices-\w+\.js/
+
+const field = (page) => page.getByLabel('Office name or PIN')
+const rows = (page) => page.getByTestId('office-row').filter({ visible: true })
+
+test('check 1: with no network, "ban" lists matching offices', async ({ page, context }) => {
+  const preloaded = page.waitForEvent('requestfinished', (request) => TABLE_CHUNK.test(request.url()))
+  await page.goto('/')
+  await preloaded
+  await context.setOffline(true)
+  await button(page, /Find an office/).click()
+  await field(page).pressSequentially('ban')
+  await expect(rows(page).first()).toContainText('Ban BO')
+  await expect(rows(page).filter({ hasNotText: /^Ban/ })).toHaveCount(0)
+})
+
+test('check 2: "11000" gets a hint, and one more digit lists that PIN', async ({ page }) => {
+  await page.goto('/offices')
+  await field(page).pressSequentially('11000')
+  await expect(page.getByRole('status')).toHaveText('Enter all 6 digits of the PIN (1 more).')
+  await expect(rows(page)).toHaveCount(0)
+  await field(page).press('1')
+  await expect(rows(page).first()).toContainText('New Delhi GPO')
+  await expect(rows(page).filter({ hasNotText: '110001' })).toHaveCount(0)
+})
+
+test('check 3: an office with no phone hides Call, and Show on Map opens its coordinates', async ({
+  page,
+}) => {
+  await page.route('https://www.google.com/**', (route) => route.fulfill({ body: 'Map' }))
+  await page.goto('/offices')
+  await field(page).fill('Kothimir')
+  await rows(page).first().click()
+  await expect(page.getByRole('heading', { name: 'Kothimir BO' })).toBeVisible()
+  await expect(button(page, 'Call')).toHaveCount(0)
+  await button(page, 'Show on Map').click()
+  await expect(page).toHaveURL('https://www.google.com/maps/search/?api=1&query=19.3639,79.5377')
+})
+
+test('check 4: with location denied, a PIN lists offices with distances', async ({ page }) => {
+  await page.goto('/offices')
+  await button(page, 'Nearest').click()
+  await expect(page.getByText('Location is not allowed')).toBeVisible()
+  await page.getByLabel('PIN code').fill('400069')
+  await expect(rows(page).first()).toContainText('Andheri East SO')
+  await expect(rows(page).filter({ hasText: /about [\d.]+ km/ })).toHaveCount(22)
+})
+
+test('scrolling reaches every match with few rows drawn, and a new search starts at the top', async ({
+  page,
+}) => {
+  await page.goto('/offices')
+  await field(page).fill('gopalpur')
+  await expect(rows(page).first()).toBeVisible()
+  const seen = new Set()
+  let mostDrawn = 0
+  await page.getByTestId('office-list').hover()
+  await expect(async () => {
+    const labels = await rows(page).evaluateAll((all) => all.map((row) => row.ariaLabel))
+    labels.forEach((label) => seen.add(label))
+    mostDrawn = Math.max(mostDrawn, labels.length)
+    await page.mouse.wheel(0, 500)
+    expect(await page.getByRole('status').textContent()).toBe(`${seen.size} offices`)
+  }).toPass({ intervals: [100] })
+  expect(seen.size).toBeGreaterThan(100)
+  expect(mostDrawn).toBeLessThan(70)
+
+  await field(page).fill('bombay')
+  await expect(rows(page).first()).toContainText('Mumbai GPO')
+  await expect(rows(page).first()).toBeInViewport()
+})
+
+test('Back from an office keeps the search, and the address copies', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await page.goto('/offices')
+  await field(page).fill('charminar')
+  await rows(page).first().click()
+  await button(page, 'Copy Address').click()
+  await expect(button(page, 'Address copied')).toBeVisible()
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Charminar HO, .*Telangana 500002$/,
+  )
+  await button(page, 'Back').click()
+  await expect(field(page)).toHaveValue('charminar')
+})
+
+test('Home does not wait for the table, and a failed download can be retried', async ({ page }) => {
+  await page.route(TABLE_CHUNK, (route) => route.abort())
+  await page.goto('/')
+  await button(page, /Find an office/).click()
+  await field(page).fill('leh')
+  await expect(page.getByText('The office directory did not load')).toBeVisible()
+  await page.unroute(TABLE_CHUNK)
+  await button(page, 'Try again').click()
+  await expect(rows(page).first()).toContainText('Leh HO')
+})
+
+test('Nearest follows a move, and the position is neither sent nor stored', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  await context.grantPermissions(['geolocation'])
+  await context.setGeolocation(LEH)
+  const requests = []
+  page.on('request', (request) => requests.push(request.url()))
+  await page.goto('/nearest')
+  await expect(rows(page)).toHaveCount(20)
+  await expect(rows(page).first()).toContainText('Leh HO')
+
+  await context.setGeolocation({ latitude: 22.583, longitude: 88.3426 })
+  await button(page, 'Refresh location').click()
+  await expect(rows(page).first()).toContainText('Howrah RS SO')
+  expect(requests.filter((url) => !url.startsWith(baseURL) || url.includes('?'))).toEqual([])
+  expect(JSON.stringify(await context.storageState({ indexedDB: true }))).not.toMatch(/34\.16|22\.58/)
+  await button(page, 'Back').click()
+  await expect(page).toHaveURL('/offices')
+})
+
+/** Opens each state of the three screens in turn. */
+async function visitEveryState(page, inspect) {
+  await page.goto('/offices')
+  for (const [text, shown] of [
+    ['', 'Find any post office'],
+    ['thiruvananthapuram', 'Thiruvananthapuram GPO'],
+    ['1100011', 'This has 7'],
+    ['110098', 'Show offices nearby'],
+  ]) {
+    await field(page).fill(text)
+    await page.getByText(shown).waitFor()
+    await inspect()
+  }
+  for (const [url, shown] of [
+    ['/offices/695001-thiruvananthapuram-ho', 'Copy Address'],
+    ['/offices/504293-ada-bo', 'Copy Address'],
+    ['/nearest', 'Location is not allowed'],
+    ['/nearest?pin=110098', 'Sorting district 110'],
+  ]) {
+    await page.goto(url)
+    await page.getByText(shown).waitFor()
+    await inspect()
+  }
+  await page.context().grantPermissions(['geolocation'])
+  await page.context().setGeolocation(LEH)
+  await page.goto('/nearest')
+  await expect(rows(page)).toHaveCount(20)
+  await inspect()
+}
+
+for (const colorScheme of ['light', 'dark'] as const)
+  test(`the office screens have no accessibility violation in ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme })
+    await visitEveryState(page, async () =>
+      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]),
+    )
+  })
+
+for (const fontSize of [16, 32])
+  test(`nothing spills sideways on the office screens with ${fontSize} px text`, async ({ baseURL }) => {
+    const args = [...launchOptions.args, `--blink-settings=defaultFontSize=${fontSize}`]
+    const browser = await chromium.launch({ ...launchOptions, args })
+    const page = await (await browser.newContext({ baseURL })).newPage()
+    const spilled = () =>
+      [...document.querySelectorAll('main *')]
+        .filter((part) => part.getBoundingClientRect().right > innerWidth + 1)
+        .map((part) => part.textContent)
+    await visitEveryState(page, async () => {
+      for (const width of [320, 360, 430, 820]) {
+        await page.setViewportSize({ width, height: 740 })
+        await expect.poll(() => page.evaluate(spilled)).toEqual([])
+      }
+    })
+    await browser.close()
+  })
