@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import { chromium, expect, test } from '@playwright/test'
 import { launchOptions } from './support/chromium'
 import { button } from './support/tracking'

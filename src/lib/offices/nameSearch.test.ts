@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { allOffices, directory } from '@/src/testing/realOffices'
 import { CITY_NAMES } from './cityNames'
 import { looseReadings, readingsOf } from './nameReadings'

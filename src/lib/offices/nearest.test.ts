@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { officeTableOf } from '@/src/testing/officeTable'
 import { allOffices, directory, table } from '@/src/testing/realOffices'
 import { openDirectory } from './directory'

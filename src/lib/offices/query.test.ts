@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { modeOfText, readOfficeQuery } from './query'
 import { distanceText } from './wording'
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import * as v from 'valibot'
 import { officeTableOf } from '@/src/testing/officeTable'
 import { countOf, indexAtOffset, numberAt, packNumbers, packTexts, textAt, unpackTexts } from './columns'
