@@ -76,6 +76,21 @@ test('scrolling reaches every match with few rows drawn, and a new search starts
   await expect(rows(page).first()).toBeInViewport()
 })
 
+for (const viewport of [
+  { width: 320, height: 480 },
+  { width: 820, height: 1180 },
+])
+  test(`the last office of a PIN can be scrolled to at ${viewport.width} px`, async ({ page }) => {
+    await page.setViewportSize(viewport)
+    await page.goto('/offices')
+    await field(page).fill('110001')
+    await rows(page).first().hover()
+    await expect(async () => {
+      await page.mouse.wheel(0, 400)
+      await expect(rows(page).filter({ hasText: 'Supreme Court SO' })).toBeInViewport({ timeout: 200 })
+    }).toPass({ intervals: [100] })
+  })
+
 test('Back from an office keeps the search, and the address copies', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   await page.goto('/offices')

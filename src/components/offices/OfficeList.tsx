@@ -1,56 +1,105 @@
-import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
-import { FlatList, Platform, useWindowDimensions, View, type ListRenderItem } from 'react-native'
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react'
+import {
+  FlatList,
+  Platform,
+  useWindowDimensions,
+  View,
+  type ListRenderItem,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native'
 import type { OfficeSearch } from '@/src/hooks/useOfficeSearch'
 import type { OfficeSummary } from '@/src/lib/offices/office'
-import type { Query } from '@/src/lib/offices/query'
 import { column, space } from '@/src/theme/metrics'
 import { themedStyles } from '@/src/theme/theme'
 import { OfficeRow } from './OfficeRow'
 
-const renderRow: ListRenderItem<OfficeSummary> = ({ item }) => <OfficeRow office={item} />
+// Lower than any row, so that the first rows always overflow the screen and it can be scrolled.
+const LEAST_ROW_HEIGHT = 60
+const HEIGHT_AROUND_ROWS = 300
 
-// Keyed by place, so a keystroke rewrites the rows on screen instead of building new ones.
-const placeInList = (_: OfficeSummary, index: number): string => String(index)
+// The top is an item and not a header: a list that was ever empty waits for an idle moment to draw more.
+type Item = 'top' | OfficeSummary
+const TOP_ALONE: Item[] = ['top']
 
 const Rule = memo(function Rule(): ReactNode {
   return <View style={useStyles().rule} />
 })
 
-const ROW_HEIGHT = 66
-const HEIGHT_AROUND_ROWS = 300
+const TopContext = createContext<ReactNode>(null)
+const Top = (): ReactNode => use(TopContext)
 
-/** The search results. Only those near the screen are drawn, and more are fetched as the end nears. */
-export function OfficeList({ search, header }: { search: OfficeSearch; header: ReactElement }): ReactNode {
-  const list = useRef<FlatList<OfficeSummary>>(null)
-  const inView = Math.max(1, Math.ceil((useWindowDimensions().height - HEIGHT_AROUND_ROWS) / ROW_HEIGHT))
-  const [scrolledQuery, setScrolledQuery] = useState<Query>()
+const keyOf = (item: Item): string => (item === 'top' ? item : item.id)
+const renderItem: ListRenderItem<Item> = ({ item }) =>
+  item === 'top' ? <Top /> : <OfficeRow office={item} />
+
+/**
+ * The search results, virtualised. The first screenful is the list's first item, fed through a context,
+ * and the rest joins once the user scrolls. So a keystroke rewrites a few rows and leaves the list alone.
+ */
+export function OfficeList({ search, header }: { search: OfficeSearch; header: ReactNode }): ReactNode {
+  const { offices, query, showMore } = search
+  const list = useRef<FlatList<Item>>(null)
+  const shownQuery = useRef(query)
+  const [isScrolled, setScrolled] = useState(false)
+  const inView = Math.max(
+    2,
+    Math.ceil((useWindowDimensions().height - HEIGHT_AROUND_ROWS) / LEAST_ROW_HEIGHT),
+  )
+  const items = useMemo(
+    () => (isScrolled ? TOP_ALONE.concat(offices.slice(inView)) : TOP_ALONE),
+    [isScrolled, offices, inView],
+  )
+
+  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    setScrolled(nativeEvent.contentOffset.y > 0)
+  }, [])
 
   useEffect(() => {
-    if (scrolledQuery && scrolledQuery !== search.query)
+    if (isScrolled && shownQuery.current !== query)
       list.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [scrolledQuery, search.query])
+    shownQuery.current = query
+  }, [isScrolled, query])
 
+  const top = (
+    <>
+      {header}
+      {offices
+        .slice(0, inView)
+        .flatMap((office, place) => [
+          place > 0 && <Rule key={`rule ${place}`} />,
+          <OfficeRow key={place} office={office} />,
+        ])}
+    </>
+  )
   return (
-    <FlatList
-      ref={list}
-      testID="office-list"
-      data={search.offices}
-      renderItem={renderRow}
-      keyExtractor={placeInList}
-      ItemSeparatorComponent={Rule}
-      ListHeaderComponent={header}
-      onScroll={({ nativeEvent }) =>
-        setScrolledQuery(nativeEvent.contentOffset.y > 0 ? search.query : undefined)
-      }
-      onEndReached={search.showMore}
-      initialNumToRender={inView}
-      // In screens. While the user types, only the rows in view are worth redrawing.
-      windowSize={scrolledQuery === search.query ? 7 : 1.3}
-      keyboardShouldPersistTaps="handled"
-      // On web this mode blurs the field on any scroll, even the jump back to the top.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={useStyles().content}
-    />
+    <TopContext value={top}>
+      <FlatList
+        ref={list}
+        testID="office-list"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        ItemSeparatorComponent={Rule}
+        onScroll={onScroll}
+        onEndReached={isScrolled ? showMore : undefined}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        // On web this mode blurs the field on any scroll, even the jump back to the top.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={useStyles().content}
+      />
+    </TopContext>
   )
 }
 
