@@ -17,6 +17,13 @@
       #root {
         display: flex;
       }
+      body:not(:has(main))::before {
+        content: 'Loading Postal Tracking…';
+        position: fixed;
+        inset: 45% 0 auto;
+        text-align: center;
+        font: 1rem sans-serif;
+      }
     </style>
   </head>
   <body>

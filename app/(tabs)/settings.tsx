@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { AboutSections } from '@/src/components/settings/AboutSections'
 import { AppearanceSection } from '@/src/components/settings/AppearanceSection'
 import { DataSection } from '@/src/components/settings/DataSection'
+import { BelowTheFold } from '@/src/components/ui/BelowTheFold'
 import { Screen } from '@/src/components/ui/Screen'
 
 export default function SettingsScreen(): ReactNode {
@@ -9,7 +10,9 @@ export default function SettingsScreen(): ReactNode {
     <Screen title="Settings">
       <DataSection />
       <AppearanceSection />
-      <AboutSections />
+      <BelowTheFold>
+        <AboutSections />
+      </BelowTheFold>
     </Screen>
   )
 }

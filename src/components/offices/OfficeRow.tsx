@@ -18,27 +18,11 @@ interface Props {
   distance?: string
 }
 
-const Marks = memo(function Marks({
-  type,
-  distance,
-  stacked,
-}: {
-  type: OfficeType
-  distance?: string
-  stacked: boolean
-}): ReactNode {
-  return (
-    <View style={stacked ? styles.stackedMarks : styles.marks}>
-      {distance ? <Text variant="strong">{distance}</Text> : null}
-      <Badge tone={TYPE_TONES[type]} label={SHORT_TYPE_NAMES[type]} />
-    </View>
-  )
-})
-
 export const OfficeRow = memo(function OfficeRow({ office, distance }: Props): ReactNode {
   const { id, name, type, pin } = office
   const place = districtLine(office)
   const stacked = useLargeText()
+  const badge = <Badge tone={TYPE_TONES[type]} label={SHORT_TYPE_NAMES[type]} />
   return (
     <Touchable
       testID="office-row"
@@ -46,13 +30,20 @@ export const OfficeRow = memo(function OfficeRow({ office, distance }: Props): R
       onPress={() => router.navigate({ pathname: '/offices/[id]', params: { id } })}
       style={stacked ? styles.stackedRow : styles.row}
     >
-      <View style={stacked ? undefined : styles.words}>
+      <View style={stacked ? styles.stackedWords : styles.words}>
         <Text variant="strong">{name}</Text>
         <Text variant="caption" ink="muted">
           {place ? `${pin} · ${place}` : pin}
         </Text>
       </View>
-      <Marks type={type} distance={distance} stacked={stacked} />
+      {distance ? (
+        <View style={stacked ? styles.stackedMarks : styles.marks}>
+          <Text variant="strong">{distance}</Text>
+          {badge}
+        </View>
+      ) : (
+        badge
+      )}
     </Touchable>
   )
 })
@@ -61,6 +52,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
   marks: { alignItems: 'flex-end', gap: 2 },
-  stackedRow: { gap: space.xs, paddingVertical: space.md },
+  stackedRow: { alignItems: 'flex-start', gap: space.xs, paddingVertical: space.md },
+  stackedWords: { alignSelf: 'stretch' },
   stackedMarks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
 })

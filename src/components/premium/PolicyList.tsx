@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { BelowTheFold } from '@/src/components/calculator/BelowTheFold'
+import { BelowTheFold } from '@/src/components/ui/BelowTheFold'
 import { Announcement } from '@/src/components/ui/Announcement'
 import { Banner } from '@/src/components/ui/Banner'
 import { RowGroup } from '@/src/components/ui/Card'

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import { memo, useRef, type ReactNode } from 'react'
+import { memo, useDeferredValue, useRef, type ReactNode } from 'react'
 import { View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { GlyphButton } from '@/src/components/ui/Button'
@@ -29,6 +29,36 @@ export const SavedRow = memo(function SavedRow({ item, onDelete, onRename, onMor
   const row = useRef<SwipeableMethods>(null)
   // In a browser, the end of a mouse drag also counts as a press.
   const dragged = useRef(false)
+  const card = (
+    <Card style={styles.card}>
+      <Touchable
+        testID="saved-item"
+        onPress={() => dragged.current || openItem(item)}
+        onLongPress={() => dragged.current || onRename(item)}
+        style={styles.body}
+      >
+        <View style={styles.besideMore}>
+          <SavedName item={item} />
+        </View>
+        <StatusBadges item={item} />
+        {item.lastCheckedAt && (
+          <Text variant="caption" ink="muted">
+            Last checked {indianDateTime(item.lastCheckedAt)}
+          </Text>
+        )}
+      </Touchable>
+      <View style={styles.more}>
+        <GlyphButton
+          label={`Rename or delete ${nameOf(item)}`}
+          icon={EllipsisVertical}
+          ink="muted"
+          onPress={() => dragged.current || onMore(item)}
+        />
+      </View>
+    </Card>
+  )
+  // The gestures cost more than the card itself, so they join just after it is drawn.
+  if (!useDeferredValue(true, false)) return card
   return (
     <Swipeable
       ref={row}
@@ -44,32 +74,7 @@ export const SavedRow = memo(function SavedRow({ item, onDelete, onRename, onMor
         </View>
       )}
     >
-      <Card style={styles.card}>
-        <Touchable
-          testID="saved-item"
-          onPress={() => dragged.current || openItem(item)}
-          onLongPress={() => dragged.current || onRename(item)}
-          style={styles.body}
-        >
-          <View style={styles.besideMore}>
-            <SavedName item={item} />
-          </View>
-          <StatusBadges item={item} />
-          {item.lastCheckedAt && (
-            <Text variant="caption" ink="muted">
-              Last checked {indianDateTime(item.lastCheckedAt)}
-            </Text>
-          )}
-        </Touchable>
-        <View style={styles.more}>
-          <GlyphButton
-            label={`Rename or delete ${nameOf(item)}`}
-            icon={EllipsisVertical}
-            ink="muted"
-            onPress={() => dragged.current || onMore(item)}
-          />
-        </View>
-      </Card>
+      {card}
     </Swipeable>
   )
 })

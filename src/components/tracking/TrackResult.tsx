@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { Banner } from '@/src/components/ui/Banner'
+import { BelowTheFold } from '@/src/components/ui/BelowTheFold'
 import { Button } from '@/src/components/ui/Button'
 import { Waiting } from '@/src/components/ui/EmptyState'
 import { Screen } from '@/src/components/ui/Screen'
@@ -69,7 +70,7 @@ export function TrackResult({ number, chosenType }: { number: string; chosenType
           Updated {indianDateTime(item.lastCheckedAt)}
         </Text>
       )}
-      {item.events.length > 0 && <Timeline events={item.events} />}
+      <BelowTheFold>{item.events.length > 0 && <Timeline events={item.events} />}</BelowTheFold>
     </Screen>
   )
 }

@@ -1,19 +1,17 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { memo, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import type { Tone } from '@/src/theme/colors'
 import { useColors } from '@/src/theme/theme'
 import { Text } from './Text'
 
-export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
+export const Badge = memo(function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: useColors().tint[tone] }]}>
-      <Text variant="tag" ink={tone}>
-        {label}
-      </Text>
-    </View>
+    <Text variant="tag" ink={tone} style={[styles.badge, { backgroundColor: useColors().tint[tone] }]}>
+      {label}
+    </Text>
   )
-}
+})
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 4, borderRadius: 12 },
+  badge: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 12, overflow: 'hidden' },
 })

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Tone } from '@/src/theme/colors'
 import { useColors } from '@/src/theme/theme'
@@ -11,13 +11,17 @@ interface Props {
 }
 
 /** A decorative icon. The words beside it, or its button's label, carry the meaning. */
-export function Glyph({ icon: Drawing, ink = 'text', size = 20 }: Props & { ink?: Ink }): ReactNode {
+export const Glyph = memo(function Glyph({
+  icon: Drawing,
+  ink = 'text',
+  size = 20,
+}: Props & { ink?: Ink }): ReactNode {
   return (
     <View aria-hidden>
       <Drawing color={useColors()[ink]} size={size} />
     </View>
   )
-}
+})
 
 export function GlyphSquare({ icon, tone, size = 40 }: Props & { tone: Tone }): ReactNode {
   const square = {
