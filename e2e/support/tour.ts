@@ -46,11 +46,20 @@ async function trackingScreens(page, after) {
 async function officeScreens(page, after) {
   await page.goto('/offices')
   await after('Find any post office')
-  await page.getByLabel('Office name or PIN').fill('thiruvananthapuram')
-  await after('Thiruvananthapuram GPO')
+  for (const [typed, shown] of [
+    ['1100011', 'This has 7'],
+    ['110098', 'Show offices nearby'],
+    ['thiruvananthapuram', 'Thiruvananthapuram GPO'],
+  ]) {
+    await page.getByLabel('Office name or PIN').fill(typed)
+    await after(shown)
+  }
   await page.getByTestId('office-row').filter({ hasText: 'Thiruvananthapuram GPO' }).click()
   await after('Copy Address')
+  await page.goto('/offices/504293-ada-bo')
+  await after('Copy Address')
   await page.goto('/nearest')
+  await after('Location is not allowed')
   await page.getByLabel('PIN code').fill('110098')
   await after(/\d km/)
   await page.context().grantPermissions(['geolocation'])

@@ -18,7 +18,7 @@ function caseWord(word: string, isFirst: boolean, inShoutedText: boolean): strin
 }
 
 /** Plain ASCII with single spaces, closed brackets and no shouting. */
-export function tidyWords(raw: string): string {
+function tidyWords(raw: string): string {
   const text = raw
     .replace(/[^ -~]|[`*\\|]/g, '')
     .replaceAll('[', '(')

@@ -5,10 +5,10 @@ import { OFFICE_TYPES, type OfficeSummary } from './office'
 import { nearestRows, pointAt, type NearRow } from './pointTree'
 import { basisAt, centroidOf, placeOfPin, range, rowsOfPin, summaryAt } from './rows'
 
-export const NEAREST_COUNT = 20
+const NEAREST_COUNT = 20
 
 /** With no office this close, a position is taken to be outside India. */
-export const FAR_OUTSIDE_KM = 200
+const FAR_OUTSIDE_KM = 200
 
 // Wider than India, so that an island's list fills up from the mainland.
 const ANY_DISTANCE_KM = 5000

@@ -10,7 +10,7 @@ export type Query =
   | { kind: 'pin'; pin: string }
   | { kind: 'hint'; hint: string; isMistake: boolean }
 
-export const MOST_QUERY_LENGTH = 200
+const MOST_QUERY_LENGTH = 200
 
 const PIN_LENGTH = 6
 const LETTER = /\p{L}/u

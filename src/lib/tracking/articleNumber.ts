@@ -3,7 +3,7 @@ import { plainText } from '@/src/lib/text/plainText'
 export const INVALID_NUMBER = 'Invalid article number'
 
 /** Many times the longest SMS. */
-export const MOST_PASTED_CHARACTERS = 10_000
+const MOST_PASTED_CHARACTERS = 10_000
 
 const ARTICLE_NUMBER = /^(?:[A-Z]{2}\d{9}[A-Z]{2}|\d{18})$/
 const SEPARATORS = /[\s-]/g
