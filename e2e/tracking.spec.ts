@@ -118,3 +118,26 @@ test('the whole job through the live adapter: paste an SMS, track, save, share, 
     expect(imitation.calls).toEqual({ login: 1, track: 1 })
   })
 })
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true })
+
+  test('the sheet that a long press opens outlasts the finger, and a tap outside closes it', async ({
+    page,
+    context,
+  }) => {
+    await openSavedWithOneItem(page)
+    const { x, y } = await page.getByTestId('saved-item').boundingBox()
+    const devtools = await context.newCDPSession(page)
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + 100, y: y + 40 }],
+    })
+    await expect(page.getByRole('dialog')).toBeVisible()
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+    await page.waitForTimeout(500)
+    await expect(page.getByRole('dialog')).toBeVisible()
+    await page.touchscreen.tap(x + 100, y + 40)
+    await expect(page.getByRole('dialog')).toBeHidden()
+  })
+})

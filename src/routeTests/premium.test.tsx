@@ -76,3 +76,9 @@ test('a sum that cannot be used clears the cards and names the multiple', async 
   await pause()
   expect(screen.getByText('Enter a multiple of ₹10,000')).toBeOnTheScreen()
 })
+
+test('a child’s age that cannot be used hides only the children’s policy', () => {
+  fill('15/08/1998', '500000')
+  fireEvent.changeText(screen.getByLabelText(/^Child’s age/), '2.5')
+  expect(policies()).toEqual(['Suraksha', 'Santosh', 'Suvidha', 'Sumangal'])
+})

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -22,6 +22,8 @@ interface Props {
 export function Sheet({ title, onClose, holdsInput, footer, children }: Props): ReactNode {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  // A long press that opens the sheet ends on its backdrop, which a browser can count as a tap.
+  const touchedOutside = useRef(false)
   return (
     <Modal
       transparent
@@ -47,7 +49,8 @@ export function Sheet({ title, onClose, holdsInput, footer, children }: Props): 
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={holdsInput ? undefined : onClose}
+          onPressIn={() => (touchedOutside.current = true)}
+          onPress={() => touchedOutside.current && !holdsInput && onClose()}
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>

@@ -53,6 +53,7 @@ test('any text gives a clean key, a whole PIN or a hint', () => {
 test.each([
   [0, false, '0.1 km'],
   [1.26, true, 'about 1.3 km'],
+  [27.3, true, 'about 27 km'],
   [99.96, false, '100 km'],
   [322.6, false, '323 km'],
 ])('%d km reads well', (km, approximate, text) => expect(distanceText(km, approximate)).toBe(text))

@@ -20,7 +20,8 @@ export const fullAddress = (office: Office): string => `${office.name}, ${locati
 
 /** No position is good to less than 100 m, so no distance is shown as zero. */
 export function distanceText(km: number, approximate: boolean): string {
-  const figure = km < 99.95 ? Math.max(0.1, km).toFixed(1) : km.toFixed(0)
+  // A decimal would promise more than a far, approximate position can give.
+  const figure = km < (approximate ? 9.95 : 99.95) ? Math.max(0.1, km).toFixed(1) : km.toFixed(0)
   return `${approximate ? 'about ' : ''}${figure} km`
 }
 

@@ -87,7 +87,7 @@ export function readPremiumForm(table: PremiumTable, entries: PremiumEntries, to
   })
 
   const form = { scheme, spans, span, sumLimits, born, age, sum, spouseAge, childAge }
-  if (age === undefined || spouseAge?.error || childAge?.error) return form
+  if (age === undefined) return form
 
   const beyondLimits =
     typedSum.value !== undefined && (typedSum.value < sumLimits.min || typedSum.value > sumLimits.max)
