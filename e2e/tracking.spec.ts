@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test'
+import { nthNumber, savedItem } from '@/src/testing/items'
 import { withLiveBackend } from './support/backend'
 import { button, saveAs, track } from './support/tracking'
 
@@ -76,6 +77,31 @@ test('holding a row renames it, and the keyboard can delete and undo', async ({ 
   await button(page, 'Delete').press('Enter')
   await button(page, 'Undo').press('Enter')
   await expect(page.getByTestId('saved-item')).toContainText('<b>किराया</b>')
+})
+
+test('the 101st item replaces a chosen one, and the end of a full list can be reached', async ({ page }) => {
+  const items = Array.from({ length: 100 }, (_, index) =>
+    savedItem(nthNumber(index), { savedAt: new Date(index).toISOString() }),
+  )
+  await page.goto('/')
+  await page.evaluate((all) => {
+    for (const item of all)
+      localStorage.setItem(`saved-item/${item.articleNumber}`, JSON.stringify({ version: 1, item }))
+  }, items)
+  await page.goto('/tracking/EE123456789IN')
+  await button(page, 'Save').click()
+  await page.getByLabel('Label', { exact: true }).press('Enter')
+  await page.getByRole('checkbox', { name: nthNumber(0) }).click()
+  await button(page, 'Delete 1 and save').click()
+  await button(page, 'Back').click()
+
+  await expect(page.getByTestId('saved-item').first()).toContainText('EE123456789IN')
+  await page.mouse.move(180, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000)
+    await expect(page.getByText(nthNumber(1))).toBeInViewport({ timeout: 200 })
+  }).toPass({ intervals: [50] })
+  await expect(page.getByText(nthNumber(0))).toHaveCount(0)
 })
 
 test('a service that never answers ends in an error after 15 s', async ({ page }) => {

@@ -175,16 +175,24 @@ describe('the form', () => {
       '2027-01-06',
     )
 
-  test.each([
-    { birthDate: '' },
-    { birthDate: '31/02/1998' },
-    { sum: '' },
-    { sum: '25000' },
-    { spouseAge: 'x' },
-    { childAge: '7.5' },
-  ])('gives no answer for %j', (entries) => {
-    expect(read(entries).quote).toBeUndefined()
-  })
+  test.each([{ spouseAge: 'x' }, { childAge: '7.5' }])(
+    'prices only the policies that do not need %j',
+    (entries) => {
+      expect(read(entries).quote.offers.map(({ policy }) => policy.insures)).toEqual([
+        'self',
+        'self',
+        'self',
+        'self',
+      ])
+    },
+  )
+
+  test.each([{ birthDate: '' }, { birthDate: '31/02/1998' }, { sum: '' }, { sum: '25000' }])(
+    'gives no answer for %j',
+    (entries) => {
+      expect(read(entries).quote).toBeUndefined()
+    },
+  )
 
   test.each([
     [{ sum: '10000' }, 'The minimum is ₹20,000'],
