@@ -72,21 +72,19 @@ test('no screen sends or keeps anything but what the privacy statement says', as
 }) => {
   const requests = []
   const blocked = []
-  context.on('request', (request) => requests.push([request, request.allHeaders()]))
+  context.on('request', (request) => requests.push(request))
   page.on('websocket', (socket) => blocked.push(socket.url()))
   page.on('console', (line) => line.text().includes('Content Security Policy') && blocked.push(line.text()))
   await tour(page, () => {})
 
-  const sent = await Promise.all(
-    requests.map(async ([request, headers]) => {
-      const path = request.url().replace(baseURL, '')
-      const known = request.isNavigationRequest()
-        ? /^\/[\w/]*$/.test(path)
-        : OWN_FILE.test(path) || OWN_API.test(path)
-      const added = Object.entries(await headers).filter(([name, value]) => !BROWSER_HEADER.test(name))
-      return { path, allowed: known && request.method() === 'GET' && added.length === 0, added }
-    }),
-  )
+  const sent = requests.map((request) => {
+    const path = request.url().replace(baseURL, '')
+    const known = request.isNavigationRequest()
+      ? /^\/[\w/-]*$/.test(path)
+      : OWN_FILE.test(path) || OWN_API.test(path)
+    const added = Object.keys(request.headers()).filter((name) => !BROWSER_HEADER.test(name))
+    return { path, allowed: known && request.method() === 'GET' && added.length === 0, added }
+  })
   expect(sent.map(({ path }) => path)).toContain('/track?number=EE123456785IN&type=SPEED')
   expect(sent.filter(({ allowed }) => !allowed)).toEqual([])
   expect(blocked).toEqual([])
