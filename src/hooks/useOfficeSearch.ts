@@ -26,7 +26,7 @@ export function useOfficeSearch(directory: OfficeDirectory | undefined): OfficeS
   const query = useMemo(() => readOfficeQuery(text, mode), [text, mode])
   const matches = useMemo(() => {
     if (query.kind === 'hint') return undefined
-    return query.kind === 'pin' ? directory?.inPin(query.pin) : directory?.named(query.key)
+    return query.kind === 'pin' ? directory?.inPin(query.pin) : directory?.named(query.words)
   }, [directory, query])
   const page = useMemo(() => matches?.(count) ?? NO_OFFICES, [matches, count])
 

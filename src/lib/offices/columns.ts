@@ -54,10 +54,22 @@ export function packTexts(values: string[]): TextColumn {
   return { text: values.map((value) => value + END).join(''), starts: packNumbers(starts) }
 }
 
-export function textAt({ text, starts }: TextColumn, index: number): string {
+function offsetOf({ text, starts }: TextColumn, index: number): number {
   let start = numberAt(starts, Math.floor(index / STRIDE))
   for (let skip = index % STRIDE; skip > 0; skip--) start = text.indexOf(END, start) + 1
-  return text.slice(start, text.indexOf(END, start))
+  return start
+}
+
+export function textAt(column: TextColumn, index: number): string {
+  const start = offsetOf(column, index)
+  return column.text.slice(start, column.text.indexOf(END, start))
+}
+
+/** The strings from `first` up to, but not including, `end`. */
+export function textsBetween(column: TextColumn, first: number, end: number): string[] {
+  if (first >= end) return []
+  const stop = column.text.indexOf(END, offsetOf(column, end - 1))
+  return column.text.slice(offsetOf(column, first), stop).split(END)
 }
 
 /** The index of the string that covers an offset of the column's text. */

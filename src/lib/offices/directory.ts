@@ -15,8 +15,8 @@ export type Matches = (count: number) => Page
 
 export interface OfficeDirectory {
   phonesYear: number
-  /** Takes a search key, as `readOfficeQuery` gives it. */
-  named: (key: string) => Matches
+  /** Takes words as `readOfficeQuery` gives them. */
+  named: (words: string[]) => Matches
   inPin: (pin: string) => Matches
   byId: (id: string) => Office | undefined
   nearest: (from: Point) => NearbyOffice[]
@@ -39,7 +39,7 @@ function paged(table: OfficeTable, rows: Iterator<number, void>): Matches {
 export function openDirectory(table: OfficeTable): OfficeDirectory {
   return {
     phonesYear: table.phonesYear,
-    named: (key) => paged(table, rowsNamed(table, key)),
+    named: (words) => paged(table, rowsNamed(table, words)),
     inPin: (pin) => paged(table, rowsOfPin(table, Number(pin)).values()),
     byId(id) {
       const [pin = ''] = id.split('-')

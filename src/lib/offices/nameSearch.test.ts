@@ -6,7 +6,7 @@ import { OFFICE_TYPES } from './office'
 import { keysOf } from './officeName'
 import { readOfficeQuery } from './query'
 
-const search = (text, count = Infinity) => directory.named(readOfficeQuery(text, 'name').key)(count).offices
+const search = (text, count = Infinity) => directory.named(readOfficeQuery(text, 'name').words)(count).offices
 const names = (text, count) => search(text, count).map(({ name }) => name)
 
 const filed = allOffices.flatMap(({ id, name, type }, row) =>
@@ -48,12 +48,26 @@ test('search gives the offices that a scan finds, in the same order', () => {
         const expected = strict.length > 0 ? strict : scan(looseReadings(key))
         expect(
           directory
-            .named(key)(Infinity)
+            .named([key])(Infinity)
             .offices.map(({ id }) => id),
         ).toEqual(expected)
       },
     ),
     { numRuns: 120, unbiased: true },
+  )
+})
+
+test('a key typed letter by letter, with slips and half-read lists, finds what a scan finds', () => {
+  const step = fc.record({ length: fc.integer({ min: 4, max: 8 }), count: fc.constantFrom(3, Infinity) })
+  fc.assert(
+    fc.property(fc.nat(filed.length - 1), fc.array(step, { minLength: 3, maxLength: 5 }), (at, steps) => {
+      for (const { length, count } of steps) {
+        const key = filed[at].key.slice(0, length)
+        fc.pre(key.length >= 3)
+        expect(search(key, count).map(({ id }) => id)).toEqual(scan(readingsOf(key)).slice(0, count))
+      }
+    }),
+    { numRuns: 25, unbiased: true },
   )
 })
 
@@ -69,7 +83,7 @@ test('any office is found by its name as shown, and by its id', () => {
 })
 
 test('pages join up, and the last says that there is no more', () => {
-  const matches = directory.named('rampur')
+  const matches = directory.named(['rampur'])
   const first = matches(50)
   const all = matches(100_000)
   expect([first.hasMore, all.hasMore]).toEqual([true, false])

@@ -6,6 +6,9 @@ const ENDING = / (?:GPO|HO|SO|BO)(?: \(.*\))?$/
 /** Lower-case letters and digits only, so that case, dots and spaces do not matter. */
 export const searchKey = (text: string): string => text.toLowerCase().replace(/[^a-z0-9]+/g, '')
 
+/** The runs of letters and of digits that make up a search key. */
+export const searchWords = (text: string): string[] => text.toLowerCase().match(/[a-z]+|\d+/g) ?? []
+
 export const stemKey = (name: string): string => searchKey(name.replace(ENDING, ''))
 
 /** Made of what identifies an office, so it outlives changes of row order, spacing and punctuation. */

@@ -29,22 +29,24 @@ test.each([
 })
 
 test('a chosen mode is kept, and explains text that does not fit it', () => {
-  expect(readOfficeQuery('509', 'name')).toEqual({ kind: 'name', key: '509' })
+  expect(readOfficeQuery('509', 'name')).toEqual({ kind: 'name', words: ['509'] })
   expect(readOfficeQuery('11ooo1', 'pin').hint).toBe('A PIN has 6 digits and no letters.')
 })
 
 test('a name may hold digits', () => {
-  expect(read('35 BB')).toEqual({ kind: 'name', key: '35bb' })
-  expect(read('Sector 17')).toEqual({ kind: 'name', key: 'sector17' })
+  expect(read('35 BB')).toEqual({ kind: 'name', words: ['35', 'bb'] })
+  expect(read('Sector 17')).toEqual({ kind: 'name', words: ['sector', '17'] })
 })
 
-test('any text gives a clean key, a whole PIN or a hint', () => {
+test('any text gives clean words, a whole PIN or a hint', () => {
   fc.assert(
     fc.property(
       fc.oneof(fc.string({ unit: 'binary' }), fc.string(), fc.stringMatching(/^[\d ]{5,8}$/)),
       (text) => {
-        const { kind, key, pin, hint } = read(text)
-        expect(key ?? pin ?? hint).toMatch({ name: /^[a-z0-9]{3,}$/, pin: /^[1-9]\d{5}$/, hint: /\.$/ }[kind])
+        const { kind, words, pin, hint } = read(text)
+        expect(words?.join('') ?? pin ?? hint).toMatch(
+          { name: /^[a-z0-9]{3,}$/, pin: /^[1-9]\d{5}$/, hint: /\.$/ }[kind],
+        )
       },
     ),
   )

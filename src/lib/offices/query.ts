@@ -1,12 +1,12 @@
 import { plainText } from '@/src/lib/text/plainText'
 import { LEAST_NAME_LENGTH } from './nameReadings'
-import { searchKey } from './officeName'
+import { searchWords } from './officeName'
 
 export type SearchMode = 'name' | 'pin'
 
 /** What was typed: something to look up, or a hint that says why not yet. */
 export type Query =
-  | { kind: 'name'; key: string }
+  | { kind: 'name'; words: string[] }
   | { kind: 'pin'; pin: string }
   | { kind: 'hint'; hint: string; isMistake: boolean }
 
@@ -41,10 +41,10 @@ function readPin(text: string): Query {
 function readName(text: string): Query {
   const unaccented = text.normalize('NFD').replace(ACCENTS, '')
   if (LETTER.test(unaccented.replace(/[a-z]/gi, ''))) return mistake('Type the name in English letters.')
-  const key = searchKey(unaccented)
-  return key.length < LEAST_NAME_LENGTH
+  const words = searchWords(unaccented)
+  return words.join('').length < LEAST_NAME_LENGTH
     ? hint('Type at least 3 characters of the name.')
-    : { kind: 'name', key }
+    : { kind: 'name', words }
 }
 
 export function readOfficeQuery(typed: string, mode: SearchMode): Query {

@@ -123,7 +123,7 @@ test('with any one character changed, a table is refused or still agrees with it
           .filter(({ basis }) => givesDistance(basis))
           .map(({ position }) => distanceKm(from, position))
         expect(offices.map(({ id }) => directory.byId(id))).toEqual(offices)
-        expect(directory.named('sample')(99).offices).toHaveLength(OFFICES.length)
+        expect(directory.named(['sample'])(99).offices).toHaveLength(OFFICES.length)
         expect(directory.nearest(from).map(({ km }) => km)).toEqual(
           distances.sort((a, b) => a - b).slice(0, 20),
         )
