@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react'
-import { AccessibilityInfo, View, type ViewProps } from 'react-native'
+import { useLayoutEffect, type ReactNode } from 'react'
+import { AccessibilityInfo } from 'react-native'
+import { PlainView, type PlainViewProps } from './Plain'
 
-interface Props extends ViewProps {
+interface Props extends Omit<PlainViewProps, 'role'> {
   /** Spoken on a phone when it appears or changes. On web, the children are read. */
   message: string
   urgent?: boolean
@@ -9,8 +10,8 @@ interface Props extends ViewProps {
 
 /** Wraps an error or a result so that screen readers say it. */
 export function Announcement({ message, urgent, ...rest }: Props): ReactNode {
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message)
   }, [message])
-  return <View role={urgent ? 'alert' : 'status'} {...rest} />
+  return <PlainView role={urgent ? 'alert' : 'status'} {...rest} />
 }

@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { radius, space } from '@/src/theme/metrics'
 import { themedStyles } from '@/src/theme/theme'
+import { PlainView } from './Plain'
 import { Touchable, type TouchableProps } from './Touchable'
 
 export function Card({ style, ...rest }: ViewProps): ReactNode {
@@ -18,14 +19,14 @@ export function TouchableCard({ style, ...rest }: TouchableProps): ReactNode {
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles()
   return (
-    <View style={[styles.surface, styles.group]}>
+    <PlainView style={[styles.surface, styles.group]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <View style={styles.rule} />}
+          {index > 0 && <PlainView style={styles.rule} />}
           {row}
         </Fragment>
       ))}
-    </View>
+    </PlainView>
   )
 }
 

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import type { Tone } from '@/src/theme/colors'
 import { space } from '@/src/theme/metrics'
 import { useColors } from '@/src/theme/theme'
 import { Announcement } from './Announcement'
 import { GlyphSquare } from './Glyph'
+import { PlainView } from './Plain'
 import { Text } from './Text'
 
 interface Props {
@@ -19,7 +20,7 @@ interface Props {
 
 export function EmptyState({ icon, tone = 'accent', title, detail, children }: Props): ReactNode {
   return (
-    <View style={styles.state}>
+    <PlainView style={styles.state}>
       <GlyphSquare icon={icon} tone={tone} size={60} />
       <Announcement message={title} style={styles.words}>
         <Text variant="heading" style={styles.centred}>
@@ -31,8 +32,8 @@ export function EmptyState({ icon, tone = 'accent', title, detail, children }: P
           </Text>
         ) : null}
       </Announcement>
-      {children ? <View style={styles.actions}>{children}</View> : null}
-    </View>
+      {children ? <PlainView style={styles.actions}>{children}</PlainView> : null}
+    </PlainView>
   )
 }
 

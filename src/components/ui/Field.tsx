@@ -1,9 +1,10 @@
 import { useId, useState, type ReactNode, type Ref } from 'react'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native'
 import { radius, space } from '@/src/theme/metrics'
 import { themedStyles, useColors, useScheme } from '@/src/theme/theme'
 import { typography } from '@/src/theme/typography'
 import { Announcement } from './Announcement'
+import { PlainView } from './Plain'
 import { Text } from './Text'
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -24,11 +25,11 @@ export function Field({ label, hint, error, leading, trailing, onFocus, onBlur, 
   const notesId = useId()
   const [focused, setFocused] = useState(false)
   return (
-    <View style={styles.field}>
+    <PlainView style={styles.field}>
       <Text variant="overline" ink="muted" aria-hidden>
         {label}
       </Text>
-      <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
+      <PlainView style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
         {leading}
         <TextInput
           aria-label={label}
@@ -51,9 +52,9 @@ export function Field({ label, hint, error, leading, trailing, onFocus, onBlur, 
           style={[typography.input, styles.input]}
         />
         {trailing}
-      </View>
+      </PlainView>
       {error || hint ? (
-        <View id={notesId}>
+        <PlainView id={notesId}>
           {error ? (
             <Announcement urgent message={error}>
               <Text ink="danger">{error}</Text>
@@ -64,9 +65,9 @@ export function Field({ label, hint, error, leading, trailing, onFocus, onBlur, 
               {hint}
             </Text>
           ) : null}
-        </View>
+        </PlainView>
       ) : null}
-    </View>
+    </PlainView>
   )
 }
 

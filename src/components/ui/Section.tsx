@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { space } from '@/src/theme/metrics'
+import { PlainView } from './Plain'
 import { Heading } from './Text'
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <View style={{ gap: space.sm }}>
+    <PlainView style={styles.section}>
       <Heading variant="overline" ink="muted">
         {title}
       </Heading>
       {children}
-    </View>
+    </PlainView>
   )
 }
+
+const styles = StyleSheet.create({ section: { gap: space.sm } })

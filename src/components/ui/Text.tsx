@@ -3,6 +3,7 @@ import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-
 import type { Tone } from '@/src/theme/colors'
 import { themedStyles } from '@/src/theme/theme'
 import { cappedFont, typography, type TextVariant } from '@/src/theme/typography'
+import { PlainText } from './Plain'
 
 export type Ink = Tone | 'text' | 'inverse'
 
@@ -13,14 +14,24 @@ interface Props extends TextProps {
   mostScale?: number
 }
 
-export function Text({ variant = 'body', ink = 'text', mostScale, style, ...rest }: Props): ReactNode {
+export function Text({
+  variant = 'body',
+  ink = 'text',
+  mostScale,
+  style,
+  children,
+  ...rest
+}: Props): ReactNode {
+  const Words = Object.keys(rest).length > 0 ? NativeText : PlainText
   const cap = mostScale ? cappedFont(variant, mostScale) : null
   return (
-    <NativeText
+    <Words
       {...rest}
       maxFontSizeMultiplier={mostScale}
       style={[fit.longWords, typography[variant], cap, useInks()[ink], style]}
-    />
+    >
+      {children}
+    </Words>
   )
 }
 
