@@ -19,7 +19,6 @@ export default function NearestOfficesScreen(): ReactNode {
   const load = useOfficeDirectory()
   const directory = load.data
   const { position, locateAgain } = useOwnPosition(!pin)
-  const [pinText, setPinText] = useState(String(pin ?? ''))
   // Set by typing too, so that a late fix cannot take the field away.
   const [prefersPin, setPrefersPin] = useState(Boolean(pin))
 
@@ -35,11 +34,6 @@ export default function NearestOfficesScreen(): ReactNode {
     locateAgain()
   }
 
-  function typePin(text: string): void {
-    setPrefersPin(true)
-    setPinText(text)
-  }
-
   const refresh = !showsPin && nearest && (
     <GlyphButton label="Refresh location" icon={RefreshCw} onPress={locateAgain} />
   )
@@ -52,11 +46,17 @@ export default function NearestOfficesScreen(): ReactNode {
       ) : (
         <Button kind="soft" icon={Hash} label="Use a PIN instead" onPress={() => setPrefersPin(true)} />
       )}
+      {directory && (
+        <NearPin
+          directory={directory}
+          isShown={showsPin}
+          firstText={String(pin ?? '')}
+          onType={() => setPrefersPin(true)}
+        />
+      )}
       {!directory ? (
         <DirectoryPending load={load} />
-      ) : showsPin ? (
-        <NearPin directory={directory} text={pinText} onChangeText={typePin} />
-      ) : position.state === 'found' && nearest ? (
+      ) : showsPin ? null : position.state === 'found' && nearest ? (
         <NearMe offices={nearest} errorKm={position.errorKm} />
       ) : (
         <Waiting message="Finding your location. It stays on this device." />

@@ -91,6 +91,40 @@ for (const viewport of [
     }).toPass({ intervals: [100] })
   })
 
+test("the list can be scrolled while a phone browser's keyboard covers half of it", async ({ page }) => {
+  await page.goto('/offices')
+  await field(page).fill('110001')
+  await expect(rows(page).first()).toBeVisible()
+  await page.evaluate(() => {
+    Object.defineProperty(visualViewport, 'height', { value: 400 })
+    visualViewport.dispatchEvent(new Event('resize'))
+  })
+  await field(page).fill('rampur')
+  await rows(page).first().hover()
+  await page.mouse.wheel(0, 400)
+  await expect(rows(page).nth(10)).toBeAttached()
+})
+
+test('a row opens from the keyboard, and Clear empties the field', async ({ page }) => {
+  await page.goto('/offices')
+  await field(page).fill('charminar')
+  await rows(page).first().press('Enter')
+  await expect(page.getByRole('heading', { name: 'Charminar HO' })).toBeVisible()
+  await button(page, 'Back').click()
+  await button(page, 'Clear').click()
+  await expect(field(page)).toHaveValue('')
+  await expect(field(page)).toBeFocused()
+  await expect(rows(page)).toHaveCount(0)
+})
+
+test('pasting the same name after Clear lists it again', async ({ page }) => {
+  await page.goto('/offices')
+  await field(page).fill('rampur jaunpur')
+  await button(page, 'Clear').click()
+  await page.keyboard.insertText('rampur jaunpur')
+  await expect(rows(page).first()).toContainText('Rampur SO (Jaunpur)')
+})
+
 test('Back from an office keeps the search, and the address copies', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   await page.goto('/offices')

@@ -10,15 +10,22 @@ import { useOfficeSearch } from '@/src/hooks/useOfficeSearch'
 // Apart from the frame, so that a keystroke does not redraw it.
 function Finder({ load }: { load: ReturnType<typeof useOfficeDirectory> }): ReactNode {
   const search = useOfficeSearch(load.data)
+  const { mode, query } = search
   const header = (
     <>
-      <SearchOptions mode={search.mode} chooseMode={search.chooseMode} />
+      <SearchOptions mode={mode} chooseMode={search.chooseMode} />
       {load.data ? <SearchStatus search={search} /> : <DirectoryPending load={load} />}
     </>
   )
   return (
     <>
-      <SearchField search={search} />
+      <SearchField
+        mode={mode}
+        wantsNumberPad={search.wantsNumberPad}
+        type={search.type}
+        isEmpty={!search.text}
+        error={query.kind === 'hint' && query.isMistake ? query.hint : undefined}
+      />
       <OfficeList search={search} header={header} />
     </>
   )

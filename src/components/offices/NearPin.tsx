@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useMemo, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { Banner } from '@/src/components/ui/Banner'
 import { EmptyState } from '@/src/components/ui/EmptyState'
 import { Field } from '@/src/components/ui/Field'
@@ -36,35 +36,42 @@ function Surroundings({ directory, pin }: { directory: OfficeDirectory; pin: str
         }
         offices={inside}
       />
-      {centre === 'pin' ? (
-        <NearbyRows
-          title="Neighbouring PINs"
-          basis={`From the centre of ${pin} to the centre of each PIN.`}
-          offices={around}
-        />
-      ) : (
-        <NearbyRows
-          title={`Sorting district ${district}`}
-          basis="From the middle of the sorting district, not from you."
-          offices={around}
-        />
-      )}
+      <NearbyRows
+        title={centre === 'pin' ? 'Neighbouring PINs' : `Sorting district ${district}`}
+        basis={
+          centre === 'pin'
+            ? `From the centre of ${pin} to the centre of each PIN.`
+            : 'From the middle of the sorting district, not from you.'
+        }
+        offices={around}
+        rowsAbove={inside.length}
+      />
     </>
   )
 }
 
 interface Props {
   directory: OfficeDirectory
-  text: string
-  onChangeText: (text: string) => void
+  /** While hidden, it keeps what was typed. */
+  isShown: boolean
+  firstText: string
+  onType: () => void
 }
 
-export function NearPin({ directory, text, onChangeText }: Props): ReactNode {
+export function NearPin({ directory, isShown, firstText, onType }: Props): ReactNode {
+  const [text, setText] = useState(firstText)
+  if (!isShown) return null
+
+  function type(typed: string): void {
+    setText(typed)
+    onType()
+  }
+
   const query = readOfficeQuery(text, 'pin')
   const note = query.kind === 'hint' ? { [query.isMistake ? 'error' : 'hint']: query.hint } : {}
   return (
     <>
-      <Field label="PIN code" inputMode="numeric" value={text} onChangeText={onChangeText} {...note} />
+      <Field label="PIN code" inputMode="numeric" value={text} onChangeText={type} {...note} />
       {query.kind === 'pin' && <Surroundings directory={directory} pin={query.pin} />}
     </>
   )

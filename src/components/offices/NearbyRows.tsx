@@ -12,14 +12,17 @@ interface Props {
   /** What the distances are measured from. */
   basis: string
   offices: NearbyOffice[]
+  /** How many rows an earlier list has on the same screen. */
+  rowsAbove?: number
 }
 
 const FIRST_ROWS = 4
 
-export function NearbyRows({ title, basis, offices }: Props): ReactNode {
+export function NearbyRows({ title, basis, offices, rowsAbove = 0 }: Props): ReactNode {
   // The first rows are painted at once, and the rest straight after.
   const isSettled = useDeferredValue(true, false)
-  if (offices.length === 0) return null
+  const drawn = isSettled ? offices : offices.slice(0, Math.max(0, FIRST_ROWS - rowsAbove))
+  if (drawn.length === 0) return null
   return (
     <Section title={title}>
       <Announcement message={title}>
@@ -28,7 +31,7 @@ export function NearbyRows({ title, basis, offices }: Props): ReactNode {
         </Text>
       </Announcement>
       <RowGroup>
-        {(isSettled ? offices : offices.slice(0, FIRST_ROWS)).map(({ office, km, approximate }) => (
+        {drawn.map(({ office, km, approximate }) => (
           <OfficeRow
             key={office.id}
             office={office}

@@ -1,19 +1,19 @@
 import {
   createContext,
-  memo,
   use,
   useCallback,
-  useEffect,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
   type ReactNode,
 } from 'react'
 import {
+  Dimensions,
   FlatList,
   Platform,
-  useWindowDimensions,
-  View,
+  StyleSheet,
+  type LayoutChangeEvent,
   type ListRenderItem,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -21,27 +21,22 @@ import {
 import type { OfficeSearch } from '@/src/hooks/useOfficeSearch'
 import type { OfficeSummary } from '@/src/lib/offices/office'
 import { column, space } from '@/src/theme/metrics'
-import { themedStyles } from '@/src/theme/theme'
 import { OfficeRow } from './OfficeRow'
 
 // Lower than any row, so that the first rows always overflow the screen and it can be scrolled.
-const LEAST_ROW_HEIGHT = 60
-const HEIGHT_AROUND_ROWS = 300
+const LEAST_ROW_HEIGHT = 64
+const HEIGHT_ABOVE_ROWS = 80
 
 // The top is an item and not a header: a list that was ever empty waits for an idle moment to draw more.
 type Item = 'top' | OfficeSummary
 const TOP_ALONE: Item[] = ['top']
-
-const Rule = memo(function Rule(): ReactNode {
-  return <View style={useStyles().rule} />
-})
 
 const TopContext = createContext<ReactNode>(null)
 const Top = (): ReactNode => use(TopContext)
 
 const keyOf = (item: Item): string => (item === 'top' ? item : item.id)
 const renderItem: ListRenderItem<Item> = ({ item }) =>
-  item === 'top' ? <Top /> : <OfficeRow office={item} />
+  item === 'top' ? <Top /> : <OfficeRow ruled office={item} />
 
 /**
  * The search results, virtualised. The first screenful is the list's first item, fed through a context,
@@ -52,10 +47,9 @@ export function OfficeList({ search, header }: { search: OfficeSearch; header: R
   const list = useRef<FlatList<Item>>(null)
   const shownQuery = useRef(query)
   const [isScrolled, setScrolled] = useState(false)
-  const inView = Math.max(
-    2,
-    Math.ceil((useWindowDimensions().height - HEIGHT_AROUND_ROWS) / LEAST_ROW_HEIGHT),
-  )
+  // Its own height and not the window's: a keyboard can shrink either one without the other.
+  const [height, setHeight] = useState(() => Dimensions.get('window').height)
+  const inView = Math.max(2, Math.ceil((height - HEIGHT_ABOVE_ROWS) / LEAST_ROW_HEIGHT))
   const items = useMemo(
     () => (isScrolled ? TOP_ALONE.concat(offices.slice(inView)) : TOP_ALONE),
     [isScrolled, offices, inView],
@@ -65,7 +59,12 @@ export function OfficeList({ search, header }: { search: OfficeSearch; header: R
     setScrolled(nativeEvent.contentOffset.y > 0)
   }, [])
 
-  useEffect(() => {
+  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A screen that is behind another has no height.
+    if (layout.height > 0) setHeight(layout.height)
+  }, [])
+
+  useLayoutEffect(() => {
     if (isScrolled && shownQuery.current !== query)
       list.current?.scrollToOffset({ offset: 0, animated: false })
     shownQuery.current = query
@@ -74,12 +73,9 @@ export function OfficeList({ search, header }: { search: OfficeSearch; header: R
   const top = (
     <>
       {header}
-      {offices
-        .slice(0, inView)
-        .flatMap((office, place) => [
-          place > 0 && <Rule key={`rule ${place}`} />,
-          <OfficeRow key={place} office={office} />,
-        ])}
+      {offices.slice(0, inView).map((office, place) => (
+        <OfficeRow key={place} ruled={place > 0} office={office} />
+      ))}
     </>
   )
   return (
@@ -90,20 +86,19 @@ export function OfficeList({ search, header }: { search: OfficeSearch; header: R
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
-        ItemSeparatorComponent={Rule}
         onScroll={onScroll}
+        onLayout={onLayout}
         onEndReached={isScrolled ? showMore : undefined}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         // On web this mode blurs the field on any scroll, even the jump back to the top.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        contentContainerStyle={useStyles().content}
+        contentContainerStyle={styles.content}
       />
     </TopContext>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { ...column, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: 40 },
-  rule: { height: 1, backgroundColor: colors.border },
-}))
+})

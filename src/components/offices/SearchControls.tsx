@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { memo, useMemo, useRef, type ReactNode } from 'react'
+import { memo, useRef, type ReactNode } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { Button, GlyphButton } from '@/src/components/ui/Button'
 import { SegmentedControl } from '@/src/components/ui/Choice'
@@ -18,36 +18,38 @@ const MODES = [
 
 const SEARCH_GLYPH = <Glyph icon={Search} ink="muted" />
 
-export function SearchField({ search }: { search: OfficeSearch }): ReactNode {
-  const input = useRef<TextInput>(null)
-  const { query, type } = search
+interface FieldProps extends Pick<OfficeSearch, 'mode' | 'wantsNumberPad' | 'type'> {
+  isEmpty: boolean
+  error?: string
+}
 
-  const clearButton = useMemo(() => {
-    function clear(): void {
-      type('')
-      input.current?.focus()
-    }
-    return <GlyphButton label="Clear" icon={X} ink="muted" onPress={clear} />
-  }, [type])
+/** The input holds its own text, so most keystrokes do not redraw it. */
+export const SearchField = memo(function SearchField(props: FieldProps): ReactNode {
+  const input = useRef<TextInput>(null)
+
+  function clear(): void {
+    input.current?.clear()
+    input.current?.focus()
+    props.type('')
+  }
 
   return (
     <View style={styles.field}>
       <Field
         ref={input}
         label="Office name or PIN"
-        placeholder={search.mode === 'pin' ? '6-digit PIN' : 'Town or area'}
-        value={search.text}
-        onChangeText={type}
-        inputMode={search.wantsNumberPad ? 'numeric' : 'search'}
+        placeholder={props.mode === 'pin' ? '6-digit PIN' : 'Town or area'}
+        onChangeText={props.type}
+        inputMode={props.wantsNumberPad ? 'numeric' : 'search'}
         enterKeyHint="search"
         autoCapitalize="none"
-        error={query.kind === 'hint' && query.isMistake ? query.hint : undefined}
+        error={props.error}
         leading={SEARCH_GLYPH}
-        trailing={search.text ? clearButton : null}
+        trailing={props.isEmpty ? null : <GlyphButton label="Clear" icon={X} ink="muted" onPress={clear} />}
       />
     </View>
   )
-}
+})
 
 export const SearchOptions = memo(function SearchOptions({
   mode,

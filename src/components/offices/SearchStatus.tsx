@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { memo, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Announcement } from '@/src/components/ui/Announcement'
 import { Button } from '@/src/components/ui/Button'
 import { EmptyState } from '@/src/components/ui/EmptyState'
@@ -11,7 +12,7 @@ import { space } from '@/src/theme/metrics'
 
 const StatusLine = memo(function StatusLine({ message }: { message: string }): ReactNode {
   return (
-    <Announcement message={message} style={{ paddingTop: space.md }}>
+    <Announcement message={message} style={styles.line}>
       <Text variant="caption" ink="muted">
         {message}
       </Text>
@@ -19,8 +20,8 @@ const StatusLine = memo(function StatusLine({ message }: { message: string }): R
   )
 })
 
-function countText({ offices: { length }, hasMore }: OfficeSearch): string {
-  if (hasMore) return 'Many offices match. Scroll for more.'
+function countText({ offices: { length }, hasMore, mode }: OfficeSearch): string {
+  if (hasMore) return `Many offices match. Scroll${mode === 'name' ? ', or add the district' : ' for more'}.`
   return length === 1 ? '1 office' : `${length} offices`
 }
 
@@ -62,3 +63,5 @@ export function SearchStatus({ search }: { search: OfficeSearch }): ReactNode {
     </EmptyState>
   )
 }
+
+const styles = StyleSheet.create({ line: { paddingTop: space.md } })
