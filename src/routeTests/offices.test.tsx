@@ -62,6 +62,28 @@ describe('Office Search', () => {
     expect(screen.getByLabelText(SEARCH)).toHaveProp('inputMode', 'numeric')
   })
 
+  test('a district narrows a common name', async () => {
+    await openApp('/offices')
+    await typeInto(SEARCH, 'rampur')
+    expect(screen.getByText('Many offices match. Scroll, or add the district.')).toBeOnTheScreen()
+    await typeInto(SEARCH, 'Rampur, Jaunpur')
+    expect(screen.getByText('4 offices')).toBeOnTheScreen()
+    expect(rows().filter((row) => !row.endsWith('Jaunpur, Uttar Pradesh'))).toEqual([])
+  })
+
+  test('only the rows above the keyboard are drawn until it closes', async () => {
+    const resizeList = (height) =>
+      fireEvent(screen.getByTestId('office-list'), 'layout', {
+        nativeEvent: { layout: { width: 360, height } },
+      })
+    await openApp('/offices')
+    resizeList(260)
+    await typeInto(SEARCH, 'rampur')
+    expect(rows()).toHaveLength(3)
+    resizeList(520)
+    expect(rows()).toHaveLength(7)
+  })
+
   test('a name with no match says what to try', async () => {
     await openApp('/offices')
     await typeInto(SEARCH, 'qqqzz')
@@ -198,5 +220,7 @@ describe('Nearest Offices', () => {
     deliver(LEH)
     await settle()
     expect(rows()[0]).toMatch(/^Leh HO/)
+    await press('Use a PIN instead')
+    expect(screen.getByLabelText('PIN code')).toHaveDisplayValue('400')
   })
 })
