@@ -5,7 +5,7 @@ import { startBackend } from './support/backend'
 import { pick } from './support/calculators'
 import { button } from './support/tracking'
 
-const versions = (page) => page.getByText(/^\d{4}\.\d+$/)
+const versions = (page) => page.getByText(/^\d{4}(\.\d+)+$/)
 
 test('check 12: with the server unreachable, versions are unchanged and an error note is shown', async ({
   page,

@@ -11,6 +11,7 @@ import { cleanListings } from './listing'
 import { correctMisfiled } from './misfiled'
 import { placeOffices } from './positions'
 import { readDirectory, readGeoNames, readOldDirectory } from './sources'
+import { correctStrayDistricts } from './strayDistricts'
 import { groupBy, Tally } from './support'
 
 const OUTPUT = 'data/offices.json'
@@ -23,6 +24,7 @@ const contacts = joinContacts(listings, readOldDirectory(), tally)
 const divisions = findDivisions(listings, contacts)
 const places = placeOffices(listings, readGeoNames(), tally)
 const corrections = correctMisfiled(listings, places.centroids, tally)
+const districts = correctStrayDistricts(listings, places.placements, tally)
 
 const table: OfficeTable = encodeOfficeTable({
   ...BUNDLED_OFFICES_HEADER,
@@ -36,6 +38,7 @@ const table: OfficeTable = encodeOfficeTable({
     ...office,
     ...contacts.get(office),
     ...places.placements.get(office),
+    ...districts.get(office),
     ...corrections.get(office),
     division: divisions.get(office),
   })),

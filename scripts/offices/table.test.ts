@@ -47,6 +47,13 @@ test.each([
   ).toEqual(new Set([state]))
 })
 
+test.each([
+  ['208001-kanpur-ho', 'Kanpur Nagar'],
+  ['400010-mazgaon-so', 'Mumbai'],
+  // A border village can be served from the next state.
+  ['781029-pillangkata-bo', 'Ri Bhoi'],
+])('%s is in %s', (id, district) => expect(directory.byId(id).district).toBe(district))
+
 test("an office keeps its phone through its city's renaming, and a branch gets its division's", () => {
   expect(directory.byId('560001-bengaluru-ho').phones).toEqual(['080-22868652'])
   expect(directory.byId('504293-ada-bo').division).toEqual({

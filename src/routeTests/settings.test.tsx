@@ -10,7 +10,7 @@ import { openApp, press, restartApp, settle } from '@/src/testing/openApp'
 
 const HOUR = 3_600_000
 const check = () => press('Check for data update')
-const versions = () => screen.getAllByText(/^\d{4}\.\d+$/).map((text) => text.props.children)
+const versions = () => screen.getAllByText(/^\d{4}(\.\d+)+$/).map((text) => text.props.children)
 const savingsVersion = () => versions()[3]
 
 test('check 12: with the server unreachable, versions are unchanged and an error note is shown', async () => {

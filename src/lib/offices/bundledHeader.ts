@@ -4,6 +4,6 @@ import { TABLE_FORMAT } from '@/src/lib/tables/header'
 export const BUNDLED_OFFICES_HEADER = {
   kind: 'offices',
   format: TABLE_FORMAT,
-  version: '2026.3',
+  version: '2026.3.1',
   effectiveFrom: '2026-03-01',
 } as const
