@@ -117,6 +117,32 @@ test('a row opens from the keyboard, and Clear empties the field', async ({ page
   await expect(rows(page)).toHaveCount(0)
 })
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true })
+
+  test('a row dims under a finger, and a scroll from it neither opens it nor leaves it dim', async ({
+    page,
+    context,
+  }) => {
+    await page.goto('/offices')
+    await field(page).fill('rampur')
+    const row = rows(page).nth(3)
+    const { y } = await row.boundingBox()
+    const devtools = await context.newCDPSession(page)
+    const touch = (type, ...heights) =>
+      devtools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: heights.map((at) => ({ x: 100, y: at })),
+      })
+    await touch('touchStart', y + 30)
+    await expect(row).toHaveCSS('opacity', '0.6')
+    for (const rise of [20, 60, 100]) await touch('touchMove', y + 30 - rise)
+    await touch('touchEnd')
+    await expect(row).toHaveCSS('opacity', '1')
+    await expect(page).toHaveURL('/offices')
+  })
+})
+
 test('pasting the same name after Clear lists it again', async ({ page }) => {
   await page.goto('/offices')
   await field(page).fill('rampur jaunpur')

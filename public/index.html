@@ -52,10 +52,11 @@
       :where(.plain-button) {
         padding: 0;
         background: none;
+        outline-offset: 4px;
         cursor: pointer;
         touch-action: manipulation;
       }
-      .plain-button:active {
+      .plain-button[data-pressed='true'] {
         opacity: 0.6;
       }
     </style>

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactNode } from 'react'
+import { useState, type CSSProperties, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import type { PlainButtonProps, PlainTextProps, PlainViewProps } from './Plain'
 
@@ -24,11 +24,18 @@ export function PlainText({ style, children }: PlainTextProps): ReactNode {
 }
 
 export function PlainButton(props: PlainButtonProps): ReactNode {
+  // Browsers differ on whether a finger makes a button :active.
+  const [isPressed, setPressed] = useState(false)
+  const release = (): void => setPressed(false)
   return (
     <button
       type="button"
       aria-label={props['aria-label']}
       data-testid={props.testID}
+      data-pressed={isPressed || undefined}
+      onPointerDown={() => setPressed(true)}
+      onPointerUp={release}
+      onPointerLeave={release}
       onClick={props.onPress}
       {...look('plain-view plain-button', props.style)}
     >
