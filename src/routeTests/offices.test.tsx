@@ -88,6 +88,8 @@ describe('Office Search', () => {
     await openApp('/offices')
     await typeInto(SEARCH, 'qqqzz')
     expect(screen.getByText('No office has that name')).toBeOnTheScreen()
+    await typeInto(SEARCH, 'kothrud kerala')
+    expect(screen.getByText('No office matches all those words')).toBeOnTheScreen()
   })
 
   test('a PIN with no office leads to its sorting district, without asking for location', async () => {

@@ -20,6 +20,15 @@ const StatusLine = memo(function StatusLine({ message }: { message: string }): R
   )
 })
 
+const NO_SUCH_NAME = {
+  title: 'No office has that name',
+  detail: 'Spellings vary. Try the first few letters, the nearest town, or the PIN.',
+}
+const NO_SUCH_WORDS = {
+  title: 'No office matches all those words',
+  detail: 'It may be listed under another district or spelling. Try the first word alone, or the PIN.',
+}
+
 function countText({ offices: { length }, hasMore, mode }: OfficeSearch): string {
   if (hasMore) return `Many offices match. Scroll${mode === 'name' ? ', or add the district' : ' for more'}.`
   return length === 1 ? '1 office' : `${length} offices`
@@ -42,13 +51,7 @@ export function SearchStatus({ search }: { search: OfficeSearch }): ReactNode {
   }
   if (offices.length > 0) return <StatusLine message={countText(search)} />
   if (query.kind === 'name')
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="No office has that name"
-        detail="Spellings vary. Try the first few letters, the nearest town, or the PIN."
-      />
-    )
+    return <EmptyState icon={SearchX} {...(query.words.length > 1 ? NO_SUCH_WORDS : NO_SUCH_NAME)} />
   const { pin } = query
   return (
     <EmptyState

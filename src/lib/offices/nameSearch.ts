@@ -13,10 +13,10 @@ function* exactRows(index: NameIndex, key: string, type: OfficeType): Iterable<n
 
 const prefixRows: Matcher = (index, key) => rowsFrom(index, key, (filed) => filed.startsWith(key))
 
-const MATCHERS: Matcher[] = [exactRows, prefixRows, rowsHolding]
+const FROM_START: Matcher[] = [exactRows, prefixRows]
 
-function* rankedRows(table: OfficeTable, readings: string[]): Iterable<number> {
-  for (const matcher of MATCHERS)
+function* rankedRows(table: OfficeTable, readings: string[], matchers: Matcher[]): Iterable<number> {
+  for (const matcher of matchers)
     for (const type of OFFICE_TYPES)
       for (const key of readings) yield* matcher(table.nameIndex[type], key, type)
 }
@@ -35,9 +35,19 @@ function* unseen(rows: Iterable<number>, seen: Set<number>): Iterable<number> {
  */
 export function* rowsNamed(table: OfficeTable, words: string[]): Generator<number, void> {
   const key = words.join('')
+  const readings = readingsOf(key)
   const seen = new Set<number>()
-  yield* unseen(rankedRows(table, readingsOf(key)), seen)
-  if (seen.size > 0) return
-  yield* unseen(rowsWithWords(table, words), seen)
-  yield* unseen(rankedRows(table, looseReadings(key)), seen)
+  yield* unseen(rankedRows(table, readings, FROM_START), seen)
+  const startsName = seen.size > 0
+  yield* unseen(rankedRows(table, readings, [rowsHolding]), seen)
+  if (startsName) return
+
+  const loose = seen.size > 0 ? [] : looseReadings(key)
+  // The P of "M.P." is not the start of "post office".
+  const endsInSuffix = words.some(
+    (word, at) => word.length > 1 && words.slice(0, at + 1).join('') === loose[0],
+  )
+  // Even after substrings, as words run together can be in a name by chance: "up rampur" in Ruprampur.
+  if (!endsInSuffix) yield* unseen(rowsWithWords(table, words), seen)
+  if (seen.size === 0) yield* unseen(rankedRows(table, loose, [...FROM_START, rowsHolding]), seen)
 }

@@ -1,4 +1,4 @@
-import { numberAt } from './columns'
+import { numberAt, textAt } from './columns'
 import { keysStarting } from './keyIndex'
 import type { OfficeTable } from './layout'
 import { LEAST_NAME_LENGTH, readingsOf } from './nameReadings'
@@ -6,35 +6,66 @@ import { OFFICE_TYPES } from './office'
 import { searchWords } from './officeName'
 
 type Place = OfficeTable['districts'][number]
+type OfficeTest = (key: string, row: number) => boolean
 
 const MOST_WORDS = 8
-// Words of an address that are part of no name.
-const FILLER = /^(?:post|office|head|sub|branch|p|o|po|[bhs]o|gpo|dist|distt|district|state|india)$/
+const FILLER = /^(?:post|office|head|sub|branch|[pbhs]o|gpo|dist|distt|district|state|india|pin)$/
+// The directory writes both "Sector 30" and "Sec 62".
+const SECTOR = /^sect(?:or?)?$/
 
-/** Each way to start typing a district or state, after a space: " west bengal westbengal wb". */
-function startsOf(place: string): string {
-  const words = searchWords(place)
-  return ` ${words.join(' ')} ${words.join('')} ${words.map(([initial]) => initial).join('')}`
+/** Joins initials ("m g road"), and drops the words of an address that name nothing. */
+function tellingWords(typed: string[]): string[] {
+  return typed
+    .join(' ')
+    .replace(/\b([a-z]) (?=[a-z]\b)/g, '$1')
+    .split(' ')
+    .filter((word) => !FILLER.test(word))
+    .map((word) => word.replace(SECTOR, 'sec'))
+}
+
+/** A text run together from each of its words on, each after a space: " westbengal bengal". */
+function wordStarts(text: string): string {
+  return searchWords(text)
+    .map((_, first, words) => ` ${words.slice(first).join('')}`)
+    .join('')
 }
 
 const knownPlaces = new WeakMap<Place, string>()
 
-function startsIn(place: Place): string {
-  const starts = knownPlaces.get(place) ?? startsOf(place.district) + startsOf(place.state)
+function placeStarts(place: Place): string {
+  const known = knownPlaces.get(place)
+  if (known) return known
+  // Addresses all over the state of Delhi say New Delhi.
+  const state = place.state === 'Delhi' ? 'New Delhi' : place.state
+  const initials = searchWords(state).map(([initial]) => initial)
+  const starts = `${wordStarts(place.district)}${wordStarts(state)} ${initials.join('')}`
   knownPlaces.set(place, starts)
   return starts
 }
 
-/** Tests whether a word is in an office's key, or starts its district or state. */
-function wordTest(word: string, places: Place[]): (key: string, district: number) => boolean {
+/** Tests whether a word is in an office's name, or starts its district, state or PIN. */
+function wordTest({ offices, districts }: OfficeTable, word: string): OfficeTest {
   const readings = readingsOf(word)
-  const inPlace: boolean[] = []
-  return (key, district) =>
-    readings.some((reading) => key.includes(reading)) ||
-    (inPlace[district] ??= readings.some((reading) => startsIn(places[district]!).includes(` ${reading}`)))
+  const isNumber = /^\d/.test(word)
+  const isLong = word.length >= LEAST_NAME_LENGTH
+
+  // Otherwise "mp" would be in Rampur, and 6 in Sector 16.
+  const isInName: OfficeTest = (key, row) =>
+    isLong && !isNumber
+      ? readings.some((reading) => key.includes(reading))
+      : key.includes(word) && wordStarts(textAt(offices.names, row)).includes(` ${word}`)
+
+  const verdicts: boolean[] = []
+  function isInPlace(row: number): boolean {
+    if (isNumber) return isLong && String(numberAt(offices.pins, row)).startsWith(word)
+    const at = numberAt(offices.districts, row)
+    return (verdicts[at] ??= readings.some((reading) => placeStarts(districts[at]!).includes(` ${reading}`)))
+  }
+
+  return (key, row) => isInName(key, row) || isInPlace(row)
 }
 
-/** What a name would start with if it started at each word. Short words run on, as in "m g road". */
+/** What a name would start with if it started at each word. Short words run on, as in "mg road". */
 function openings(words: string[]): string[] {
   return words.flatMap((_, first) => {
     let opening = ''
@@ -43,30 +74,27 @@ function openings(words: string[]): string[] {
   })
 }
 
+function rowsOpening(table: OfficeTable, opening: string, tests: OfficeTest[]): number[] {
+  const exact: number[] = []
+  const longer: number[] = []
+  for (const type of OFFICE_TYPES)
+    for (const reading of readingsOf(opening)) {
+      const { keys, rowOf } = keysStarting(table.nameIndex[type], reading)
+      keys.forEach((key, at) => {
+        const row = rowOf(at)
+        if (tests.every((passes) => passes(key, row))) (key === reading ? exact : longer).push(row)
+      })
+    }
+  return [...exact, ...longer]
+}
+
 /**
- * The rows whose name starts with one of the words, and whose name, district or state has all the rest:
+ * The rows whose name starts with one of the words, and whose name or place has all the rest:
  * "rampur jaunpur", "noida sector 62". A row can come more than once.
  */
 export function* rowsWithWords(table: OfficeTable, typed: string[]): Iterable<number> {
-  // The directory writes both "Sector 30" and "Sec 62".
-  const words = typed.filter((word) => !FILLER.test(word)).map((word) => (word === 'sector' ? 'sec' : word))
+  const words = tellingWords(typed)
   if (typed.length < 2 || words.length > MOST_WORDS) return
-  const tests = words.map((word) => wordTest(word, table.districts))
-  const fits = (key: string, row: number): boolean => {
-    const district = numberAt(table.offices.districts, row)
-    return tests.every((passes) => passes(key, district))
-  }
-  for (const opening of new Set(openings(words))) {
-    const exact: number[] = []
-    const longer: number[] = []
-    for (const type of OFFICE_TYPES)
-      for (const reading of readingsOf(opening)) {
-        const { keys, rowOf } = keysStarting(table.nameIndex[type], reading)
-        keys.forEach((key, at) => {
-          const row = rowOf(at)
-          if (fits(key, row)) (key === reading ? exact : longer).push(row)
-        })
-      }
-    yield* [...exact, ...longer]
-  }
+  const tests = words.map((word) => wordTest(table, word))
+  for (const opening of new Set(openings(words))) yield* rowsOpening(table, opening, tests)
 }
