@@ -11,6 +11,7 @@ import { useQuietUpdates } from '@/src/hooks/useDataUpdates'
 import { usePreloadOffices } from '@/src/hooks/useOfficeDirectory'
 import { useConnectionWatch } from '@/src/hooks/useOnline'
 import { useRateTablesReady } from '@/src/hooks/useRateTable'
+import { LargeTextProvider } from '@/src/theme/largeText'
 import { AppearanceProvider, useColors, useScheme } from '@/src/theme/theme'
 import { fontAssets } from '@/src/theme/typography'
 
@@ -25,10 +26,10 @@ function Screens(): ReactNode {
   usePreloadOffices()
   useQuietUpdates()
   return (
-    <>
+    <LargeTextProvider>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, contentStyle, animation }} />
-    </>
+    </LargeTextProvider>
   )
 }
 

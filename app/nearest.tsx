@@ -8,6 +8,7 @@ import { DirectoryPending } from '@/src/components/offices/DirectoryPending'
 import { LocationNotice } from '@/src/components/offices/LocationNotice'
 import { NearMe } from '@/src/components/offices/NearMe'
 import { NearPin } from '@/src/components/offices/NearPin'
+import { Rehearsal } from '@/src/components/offices/Rehearsal'
 import { Button, GlyphButton } from '@/src/components/ui/Button'
 import { Waiting } from '@/src/components/ui/EmptyState'
 import { Screen } from '@/src/components/ui/Screen'
@@ -62,6 +63,7 @@ export default function NearestOfficesScreen(): ReactNode {
         <Waiting message="Finding your location. It stays on this device." />
       )}
       <DirectoryCredit />
+      {directory && <Rehearsal directory={directory} />}
     </Screen>
   )
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { DirectoryPending } from '@/src/components/offices/DirectoryPending'
 import { OfficeList } from '@/src/components/offices/OfficeList'
+import { Rehearsal } from '@/src/components/offices/Rehearsal'
 import { SearchField, SearchOptions } from '@/src/components/offices/SearchControls'
 import { SearchStatus } from '@/src/components/offices/SearchStatus'
 import { ScreenFrame } from '@/src/components/ui/Screen'
@@ -36,6 +37,7 @@ export default function OfficeSearchScreen(): ReactNode {
   return (
     <ScreenFrame title="Office Search">
       <Finder load={load} />
+      {load.data && <Rehearsal directory={load.data} />}
     </ScreenFrame>
   )
 }

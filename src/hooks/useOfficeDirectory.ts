@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { openDirectory, type OfficeDirectory } from '@/src/lib/offices/directory'
 import { loadBundledOffices } from '@/src/storage/bundledOffices'
 import { downloadedQuery } from './downloadedQuery'
+import { afterNextPaint } from './useIsPainted'
 
 const directoryQuery = queryOptions({
   queryKey: ['table', 'offices'],
@@ -18,14 +19,5 @@ export const useOfficeDirectory = (): UseQueryResult<OfficeDirectory> => useQuer
 /** Loads the directory once the first screen is painted, so that it never delays start-up. */
 export function usePreloadOffices(): void {
   const queryClient = useQueryClient()
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => void queryClient.prefetchQuery(directoryQuery))
-    })
-    return () => {
-      cancelAnimationFrame(frame)
-      clearTimeout(timer)
-    }
-  }, [queryClient])
+  useEffect(() => afterNextPaint(() => void queryClient.prefetchQuery(directoryQuery)), [queryClient])
 }

@@ -1,7 +1,7 @@
 import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold'
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold'
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold'
-import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native'
+import { StyleSheet, type TextStyle } from 'react-native'
 import { browserTextScale } from './browserTextScale'
 
 export const fontAssets = { Fredoka_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold }
@@ -32,9 +32,4 @@ export function cappedFont(variant: TextVariant, most: number): TextStyle {
   const shrink = Math.min(1, most / browserTextScale)
   const { fontSize = 0, lineHeight = 0 } = typography[variant]
   return { fontSize: fontSize * shrink, lineHeight: lineHeight * shrink }
-}
-
-/** True when text is enlarged so far that side-by-side layouts should stack. */
-export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale * browserTextScale >= 1.4
 }

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/src/theme/metrics'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 
 interface Props {
   /** `flex-end` lines up inputs whose labels differ in height. */

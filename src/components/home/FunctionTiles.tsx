@@ -11,7 +11,7 @@ import { TouchableCard } from '@/src/components/ui/Card'
 import { GlyphSquare } from '@/src/components/ui/Glyph'
 import { Text } from '@/src/components/ui/Text'
 import type { Tone } from '@/src/theme/colors'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 
 const TILES: { href: Href; label: string; line: string; icon: LucideIcon; tone: Tone }[] = [
   {

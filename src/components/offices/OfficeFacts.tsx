@@ -8,7 +8,7 @@ import { Section } from '@/src/components/ui/Section'
 import { Heading, Text } from '@/src/components/ui/Text'
 import type { Office } from '@/src/lib/offices/office'
 import { dialUrl, locationLine, TYPE_NAMES } from '@/src/lib/offices/wording'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 import { LinkButton } from './LinkButton'
 import { TYPE_TONES } from './OfficeRow'
 

@@ -8,7 +8,7 @@ import { districtLine, TYPE_NAMES } from '@/src/lib/offices/wording'
 import type { Tone } from '@/src/theme/colors'
 import { space } from '@/src/theme/metrics'
 import { themedStyles } from '@/src/theme/theme'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 
 export const TYPE_TONES: Record<OfficeType, Tone> = { HO: 'violet', SO: 'teal', BO: 'muted' }
 const SHORT_TYPE_NAMES: Record<OfficeType, string> = { HO: 'Head', SO: 'Sub', BO: 'Branch' }

@@ -6,7 +6,7 @@ import { Sheet } from '@/src/components/ui/Sheet'
 import { Text } from '@/src/components/ui/Text'
 import type { TrackForm } from '@/src/hooks/useTrackForm'
 import { hasWrongCheckDigit, INVALID_NUMBER } from '@/src/lib/tracking/articleNumber'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 
 const EXPECTED_FORM =
   '2 letters, 9 digits and 2 letters, like EE123456789IN, or the 18 digits of a money order.'

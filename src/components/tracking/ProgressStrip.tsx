@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Text } from '@/src/components/ui/Text'
 import type { Status } from '@/src/lib/tracking/record'
 import { useColors } from '@/src/theme/theme'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 import { STATUS_LOOKS } from './statusLooks'
 
 export function ProgressStrip({ status }: { status: Status }): ReactNode {

@@ -9,7 +9,7 @@ import { eventBehind } from '@/src/lib/tracking/history'
 import type { Status } from '@/src/lib/tracking/record'
 import type { TrackedItem } from '@/src/lib/tracking/trackedItem'
 import { space } from '@/src/theme/metrics'
-import { useLargeText } from '@/src/theme/typography'
+import { useLargeText } from '@/src/theme/largeText'
 import { ProgressStrip } from './ProgressStrip'
 import { STATUS_LOOKS } from './statusLooks'
 

@@ -3,7 +3,12 @@ import { Text, View, type TextProps, type ViewProps } from 'react-native'
 import { Touchable } from './Touchable'
 
 export type PlainViewProps = Pick<ViewProps, 'id' | 'style' | 'role' | 'children'>
-export type PlainTextProps = Pick<TextProps, 'style' | 'maxFontSizeMultiplier' | 'children'>
+export interface PlainTextProps extends Pick<
+  TextProps,
+  'style' | 'role' | 'maxFontSizeMultiplier' | 'children'
+> {
+  'aria-level'?: number
+}
 export interface PlainButtonProps extends Pick<ViewProps, 'style' | 'testID' | 'aria-label' | 'children'> {
   onPress: () => void
 }

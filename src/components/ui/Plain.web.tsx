@@ -19,8 +19,12 @@ export function PlainView({ id, style, role, children }: PlainViewProps): ReactN
   )
 }
 
-export function PlainText({ style, children }: PlainTextProps): ReactNode {
-  return <div {...look('plain-text', style)}>{children}</div>
+export function PlainText({ style, role, 'aria-level': level, children }: PlainTextProps): ReactNode {
+  return (
+    <div role={role} aria-level={level} {...look('plain-text', style)}>
+      {children}
+    </div>
+  )
 }
 
 export function PlainButton(props: PlainButtonProps): ReactNode {

@@ -3,11 +3,11 @@ import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-
 import type { Tone } from '@/src/theme/colors'
 import { themedStyles } from '@/src/theme/theme'
 import { cappedFont, typography, type TextVariant } from '@/src/theme/typography'
-import { PlainText } from './Plain'
+import { PlainText, type PlainTextProps } from './Plain'
 
 export type Ink = Tone | 'text' | 'inverse'
 
-interface Props extends TextProps {
+interface Props extends TextProps, Pick<PlainTextProps, 'aria-level'> {
   variant?: TextVariant
   ink?: Ink
   /** Limits how far large-text settings enlarge it, where it has no room or must not break across lines. */
@@ -19,6 +19,8 @@ export function Text({
   ink = 'text',
   mostScale,
   style,
+  role,
+  'aria-level': level,
   children,
   ...rest
 }: Props): ReactNode {
@@ -27,6 +29,8 @@ export function Text({
   return (
     <Words
       {...rest}
+      role={role}
+      aria-level={level}
       maxFontSizeMultiplier={mostScale}
       style={[fit.longWords, typography[variant], cap, useInks()[ink], style]}
     >
