@@ -175,6 +175,20 @@ describe('Nearest Offices', () => {
     expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled()
   })
 
+  test('the PIN field hints, names a mistake, and lists a PIN pasted over another', async () => {
+    await openApp('/nearest?pin=110001')
+    expect(screen.getByLabelText('PIN code')).toHaveDisplayValue('110001')
+    expect(rows()).toHaveLength(43)
+    await typeInto('PIN code', '400 069')
+    expect(rows()).toHaveLength(22)
+    expect(rows()[0]).toMatch(/^Andheri East SO/)
+    await typeInto('PIN code', '4000')
+    expect(screen.getByText('Enter all 6 digits of the PIN (2 more).')).toBeOnTheScreen()
+    await typeInto('PIN code', '4000699')
+    expect(screen.getByText('A PIN has 6 digits. This has 7.')).toBeOnTheScreen()
+    expect(screen.queryAllByTestId('office-row', { includeHiddenElements: true })).toEqual([])
+  })
+
   test('a fix lists the 20 nearest, marks centroids, and still offers the PIN', async () => {
     phoneWith({})
     await openApp('/nearest')

@@ -1,27 +1,28 @@
 import { fireEvent, screen } from 'expo-router/testing-library'
 import { group, openCalculator, pause, pick, type } from '@/src/testing/calculators'
+import { typeInto } from '@/src/testing/openApp'
 
 const policies = () =>
   screen.queryAllByRole('heading', { name: /Su|Sa|Bima|Priya/ }).map(({ props }) => props.children)
 
-function fill(birthDate, sum) {
-  type('Date of birth', birthDate)
-  type('Sum assured', sum)
+async function fill(birthDate, sum) {
+  await typeInto('Date of birth', birthDate)
+  await typeInto('Sum assured', sum)
 }
 
 beforeEach(() => openCalculator('/premium'))
 
-test.each(['', '1,00,000'])('check 11: at age 70 no postal policy matches, with the sum %j', (sum) => {
+test.each(['', '1,00,000'])('check 11: at age 70 no postal policy matches, with the sum %j', async (sum) => {
   expect(screen.getByRole('radio', { name: 'Postal' })).toBeChecked()
-  fill('15/08/1957', sum)
+  await fill('15/08/1957', sum)
   expect(screen.getByText('15 August 1957. Age at next birthday: 70')).toBeOnTheScreen()
   expect(screen.getByText('No policy matches these inputs')).toBeOnTheScreen()
   expect(screen.getByText('Age at next birthday must be 19 to 55.')).toBeOnTheScreen()
   expect(policies()).toEqual([])
 })
 
-test('a card gives the premium, the rebate and the amount payable', () => {
-  fill('15 Aug 1998', '5 lakh')
+test('a card gives the premium, the rebate and the amount payable', async () => {
+  await fill('15 Aug 1998', '5 lakh')
   pick('Maturity age or term', 'Age 60')
   expect(policies()).toEqual(['Suraksha', 'Santosh', 'Suvidha'])
   for (const text of ['Matures at 60 (31 years)', '₹1,300.00 less ₹25.00 rebate', '₹1,275.00']) {
@@ -30,8 +31,8 @@ test('a card gives the premium, the rebate and the amount payable', () => {
   expect(screen.getByText(/^This is an estimate.*22 September 2025/)).toBeOnTheScreen()
 })
 
-test('a derived figure is marked approximate, and a listed one is not', () => {
-  fill('15/08/1998', '500000')
+test('a derived figure is marked approximate, and a listed one is not', async () => {
+  await fill('15/08/1998', '500000')
   fireEvent.press(screen.getByRole('radio', { name: 'Rural' }))
   pick('Frequency', 'Yearly')
   expect(group('Gram Suraksha').getByText('about ₹11,575.00')).toBeOnTheScreen()
@@ -40,11 +41,11 @@ test('a derived figure is marked approximate, and a listed one is not', () => {
   expect(group('Gram Santosh').queryByText(/^Approximate/)).toBeNull()
 })
 
-test('all twelve policies appear once a spouse’s and a child’s age are given', () => {
-  fill('15/08/1997', '1 lakh')
+test('all twelve policies appear once a spouse’s and a child’s age are given', async () => {
+  await fill('15/08/1997', '1 lakh')
   expect(policies()).toEqual(['Suraksha', 'Santosh', 'Suvidha', 'Sumangal'])
-  type('Spouse’s age at next birthday', '28')
-  type('Child’s age at next birthday', '5')
+  await typeInto('Spouse’s age at next birthday', '28')
+  await typeInto('Child’s age at next birthday', '5')
   expect(policies().slice(4)).toEqual(['Yugal Suraksha', 'Bal Jeevan Bima'])
   expect(group('Yugal Suraksha').getByText('₹423.00')).toBeOnTheScreen()
   expect(group('Bal Jeevan Bima').getByText('₹592.00')).toBeOnTheScreen()
@@ -61,24 +62,24 @@ test('all twelve policies appear once a spouse’s and a child’s age are given
   ])
 })
 
-test('on the birthday itself, the next birthday is a year away', () => {
-  fill('07/01/1972', '1 lakh')
+test('on the birthday itself, the next birthday is a year away', async () => {
+  await fill('07/01/1972', '1 lakh')
   expect(policies()).toEqual(['Suraksha', 'Santosh'])
-  type('Date of birth', '06/01/1972')
+  await typeInto('Date of birth', '06/01/1972')
   expect(screen.getByText(/Age at next birthday: 56/)).toBeOnTheScreen()
   expect(policies()).toEqual([])
 })
 
 test('a sum that cannot be used clears the cards and names the multiple', async () => {
-  fill('15/08/1998', '50000')
+  await fill('15/08/1998', '50000')
   type('Sum assured', '55000')
   expect(policies()).toEqual([])
   await pause()
   expect(screen.getByText('Enter a multiple of ₹10,000')).toBeOnTheScreen()
 })
 
-test('a child’s age that cannot be used hides only the children’s policy', () => {
-  fill('15/08/1998', '500000')
+test('a child’s age that cannot be used hides only the children’s policy', async () => {
+  await fill('15/08/1998', '500000')
   fireEvent.changeText(screen.getByLabelText(/^Child’s age/), '2.5')
   expect(policies()).toEqual(['Suraksha', 'Santosh', 'Suvidha', 'Sumangal'])
 })

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import { memo, useDeferredValue, useRef, type ReactNode } from 'react'
+import { memo, useRef, type ReactNode } from 'react'
 import { View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { GlyphButton } from '@/src/components/ui/Button'
@@ -8,6 +8,7 @@ import { Card } from '@/src/components/ui/Card'
 import { Glyph } from '@/src/components/ui/Glyph'
 import { Text } from '@/src/components/ui/Text'
 import { Touchable } from '@/src/components/ui/Touchable'
+import { useIsPainted } from '@/src/hooks/useIsPainted'
 import { indianDateTime } from '@/src/lib/text/indianTime'
 import type { SavedItem } from '@/src/lib/tracking/trackedItem'
 import { radius, space } from '@/src/theme/metrics'
@@ -58,7 +59,7 @@ export const SavedRow = memo(function SavedRow({ item, onDelete, onRename, onMor
     </Card>
   )
   // The gestures cost more than the card itself, so they join just after it is drawn.
-  if (!useDeferredValue(true, false)) return card
+  if (!useIsPainted()) return card
   return (
     <Swipeable
       ref={row}
